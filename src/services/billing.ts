@@ -1,0 +1,19 @@
+export interface Purchase {
+  eventId: string;
+  /** The store's proof of payment, which the server verifies. */
+  receipt: string;
+}
+
+export type PurchaseResult =
+  | {status: 'purchased'; purchase: Purchase}
+  | {status: 'declined'}
+  | {status: 'unavailable'};
+
+export type RestoreResult =
+  {status: 'restored'; purchases: Purchase[]} | {status: 'unavailable'};
+
+/** Sells the flat fee through an app store. */
+export interface Billing {
+  purchaseFullPlan(eventId: string): Promise<PurchaseResult>;
+  restore(): Promise<RestoreResult>;
+}
