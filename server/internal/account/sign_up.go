@@ -1,0 +1,46 @@
+package account
+
+import (
+	"context"
+	"strings"
+
+	"github.com/google/uuid"
+	"golang.org/x/crypto/bcrypt"
+	"gorm.io/gorm"
+
+	"ropeline/server/internal/apierror"
+	"ropeline/server/internal/database"
+	"ropeline/server/internal/model"
+	"ropeline/server/internal/openapi"
+	"ropeline/server/internal/validation"
+)
+
+// SignUp creates an account with its profile and starts a session.
+func (s Service) SignUp(ctx context.Context, request openapi.SignUpRequest) (session openapi.Session, err error) {
+	passwordHash, err := bcrypt.GenerateFromPassword([]byte(request.Password), s.Config.BcryptCost)
+	if err != nil {
+		return session, err
+	}
+	account := model.Account{
+		ID:             uuid.New(),
+		Email:          validation.NormalizeEmail(request.Email),
+		PasswordHash:   string(passwordHash),
+		SessionVersion: 1,
+	}
+	profile := model.Profile{ID: account.ID, DisplayName: strings.TrimSpace(request.DisplayName)}
+
+	err = s.DB.AsSystem(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Create(&account).Error; err != nil {
+			return err
+		}
+		if err := tx.Select("id", "display_name").Create(&profile).Error; err != nil {
+			return err
+		}
+		session, err = s.createSession(tx, account)
+		return err
+	})
+	if database.IsUniqueViolation(err) {
+		return session, apierror.New(openapi.ErrorCodeEmailTaken, "email is already registered").WithField("email", "unique")
+	}
+	return session, err
+}

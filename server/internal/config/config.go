@@ -1,0 +1,77 @@
+// Package config reads the server's settings from environment variables.
+package config
+
+import (
+	"fmt"
+	"net/url"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/shopspring/decimal"
+)
+
+const minimumSecretLength = 32
+
+// Config holds every setting. docs/deployment.md describes them.
+type Config struct {
+	ListenAddress string `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	PublicURL     string `env:"PUBLIC_URL,notEmpty"`
+	JWTSecret     string `env:"JWT_SECRET,notEmpty"`
+	BcryptCost    int    `env:"BCRYPT_COST" envDefault:"12"`
+
+	Database Database
+	Redis    Redis
+	Mail     Mail
+	Storage  Storage
+	Billing  Billing
+}
+
+// Database holds the PostgreSQL settings.
+type Database struct {
+	URL            string `env:"DATABASE_URL,notEmpty"`
+	MaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+}
+
+// Redis holds the Redis settings. Namespace separates deployments that share one Redis server.
+type Redis struct {
+	URL       string `env:"REDIS_URL,notEmpty"`
+	Namespace string `env:"REDIS_NAMESPACE" envDefault:"ropeline"`
+}
+
+// Mail holds the SMTP settings.
+type Mail struct {
+	URL         string `env:"SMTP_URL,notEmpty"`
+	FromAddress string `env:"MAIL_FROM,notEmpty"`
+}
+
+// Storage holds the settings of the S3-compatible store.
+type Storage struct {
+	Endpoint        string `env:"S3_ENDPOINT,notEmpty"`
+	Region          string `env:"S3_REGION" envDefault:"us-east-1"`
+	Bucket          string `env:"S3_BUCKET,notEmpty"`
+	AccessKeyID     string `env:"S3_ACCESS_KEY_ID,notEmpty"`
+	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY,notEmpty"`
+}
+
+// Billing holds the flat fee and whom an owner contacts about it.
+type Billing struct {
+	Fee         decimal.Decimal `env:"FULL_PLAN_FEE" envDefault:"29"`
+	FeeCurrency string          `env:"FULL_PLAN_CURRENCY" envDefault:"EUR"`
+	Contact     string          `env:"BILLING_CONTACT,notEmpty"`
+}
+
+// Load parses environment. The error names each missing or invalid variable.
+func Load(environment map[string]string) (Config, error) {
+	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	if len(settings.JWTSecret) < minimumSecretLength {
+		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(settings.JWTSecret), minimumSecretLength)
+	}
+	if publicURL, err := url.Parse(settings.PublicURL); err != nil || publicURL.Host == "" {
+		return Config{}, fmt.Errorf("PUBLIC_URL %q is not an absolute URL", settings.PublicURL)
+	}
+	settings.PublicURL = strings.TrimRight(settings.PublicURL, "/")
+	return settings, nil
+}

@@ -1,0 +1,21 @@
+package httpapi
+
+import (
+	"context"
+
+	"github.com/gofiber/fiber/v2"
+
+	"ropeline/server/internal/changefeed"
+	"ropeline/server/internal/openapi"
+)
+
+type changesResponse changefeed.Page
+
+func (r changesResponse) VisitGetChangesResponse(c *fiber.Ctx) error {
+	return c.JSON(r)
+}
+
+func (h *handlers) GetChanges(ctx context.Context, request openapi.GetChangesRequestObject) (openapi.GetChangesResponseObject, error) {
+	page, err := h.changes.GetChanges(ctx, getActor(ctx), request.EventID, request.Params)
+	return changesResponse(page), err
+}

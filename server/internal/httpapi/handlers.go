@@ -1,0 +1,32 @@
+package httpapi
+
+import (
+	"ropeline/server/internal/account"
+	"ropeline/server/internal/changefeed"
+	"ropeline/server/internal/database"
+	"ropeline/server/internal/event"
+	"ropeline/server/internal/guest"
+	"ropeline/server/internal/openapi"
+	"ropeline/server/internal/platform"
+)
+
+// handlers implements openapi.StrictServerInterface, in one file per resource.
+type handlers struct {
+	openapi.StrictServerInterface
+
+	db       *database.DB
+	accounts account.Service
+	changes  changefeed.Service
+	events   event.Service
+	guests   guest.Service
+}
+
+func newHandlers(dependencies *platform.Dependencies, options Options) *handlers {
+	return &handlers{
+		db:       dependencies.DB,
+		accounts: account.Service{Dependencies: dependencies},
+		changes:  changefeed.NewService(dependencies.DB),
+		events:   event.Service{Dependencies: dependencies},
+		guests:   guest.Service{Dependencies: dependencies},
+	}
+}

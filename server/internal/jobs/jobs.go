@@ -1,0 +1,31 @@
+// Package jobs runs background work on asynq.
+//
+// A job has no payload. Its input is the rows that transactions left for it, and one run processes
+// all that are due. The run after a commit and the periodic run are therefore the same code, and a
+// task that Redis loses costs only a delay.
+package jobs
+
+import (
+	"context"
+	"time"
+
+	"gorm.io/gorm"
+)
+
+// notificationChannel is the PostgreSQL channel on which a transaction names a job to run.
+// A trigger requests a run with pg_notify('ropeline_jobs', name).
+const notificationChannel = "ropeline_jobs"
+
+// Job is a unit of background work. Several servers may call Run at once, so it must claim its
+// rows (FOR UPDATE SKIP LOCKED) or be idempotent.
+type Job struct {
+	Name string
+	// Interval is the period of the runs that pick up failed, deferred and unannounced rows.
+	Interval time.Duration
+	Run      func(ctx context.Context) error
+}
+
+// RequestRun makes the named job run as soon as tx commits.
+func RequestRun(tx *gorm.DB, jobName string) error {
+	return tx.Exec("SELECT pg_notify(?, ?)", notificationChannel, jobName).Error
+}

@@ -1,0 +1,56 @@
+// Package ratelimit enforces rate limits that all servers share through Redis.
+package ratelimit
+
+import (
+	"context"
+	"crypto/sha256"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/go-redis/redis_rate/v10"
+	"github.com/redis/go-redis/v9"
+
+	"ropeline/server/internal/apierror"
+	"ropeline/server/internal/openapi"
+)
+
+const redisTimeout = 500 * time.Millisecond
+
+// Limit allows Count attempts per Period for each subject.
+type Limit struct {
+	Name   string
+	Count  int
+	Period time.Duration
+}
+
+// Limiter counts attempts in Redis.
+type Limiter struct {
+	limiter   *redis_rate.Limiter
+	namespace string
+}
+
+// NewLimiter returns a Limiter whose keys include namespace.
+func NewLimiter(client *redis.Client, namespace string) *Limiter {
+	return &Limiter{limiter: redis_rate.NewLimiter(client), namespace: namespace}
+}
+
+// ConsumeAttempt counts one attempt by subject and returns a rate_limited error past the limit.
+// While Redis is unreachable it allows the attempt, so that staff can still sign in.
+func (l *Limiter) ConsumeAttempt(ctx context.Context, limit Limit, subject string) error {
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
+
+	// The subject can be an email address, which must not be stored in Redis.
+	key := fmt.Sprintf("%s:%s:%x", l.namespace, limit.Name, sha256.Sum256([]byte(subject)))
+	result, err := l.limiter.Allow(ctx, key, redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period})
+	if err != nil {
+		slog.WarnContext(ctx, "rate limit not checked", "limit", limit.Name, "error", err)
+		return nil
+	}
+	if result.Allowed == 0 {
+		return apierror.New(openapi.ErrorCodeRateLimited, "%s allows %d attempts per %s; retry in %s",
+			limit.Name, limit.Count, limit.Period, result.RetryAfter.Round(time.Second))
+	}
+	return nil
+}
