@@ -1,0 +1,26 @@
+// Package apitest tests the server over HTTP, against a real PostgreSQL database.
+package apitest
+
+import (
+	"context"
+	"log"
+	"testing"
+
+	"ropeline/server/dev/devserver"
+)
+
+// sharedServer serves every test that needs no outage. Tests are isolated by their own users.
+var sharedServer *devserver.Server
+
+func TestMain(m *testing.M) {
+	var err error
+	sharedServer, err = devserver.Start(context.Background(), devserver.Options{ListenAddress: "127.0.0.1:0", IsTemporary: true})
+	if err != nil {
+		log.Fatal(err)
+	}
+	m.Run()
+	httpClient.CloseIdleConnections()
+	if err := sharedServer.Close(); err != nil {
+		log.Fatal(err)
+	}
+}
