@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"ropeline/server/internal/access"
+	"ropeline/server/internal/database"
 	"ropeline/server/internal/event"
 	"ropeline/server/internal/guest"
 	"ropeline/server/internal/model"
