@@ -1,0 +1,20 @@
+import {isScannedCode, useObjectOutput} from 'react-native-vision-camera';
+import type {ScannedObjectType} from 'react-native-vision-camera';
+import type {QrCodeHandlers} from './useQrCodeOutput';
+
+/** A new array on each render would reconfigure the camera session. */
+const OBJECT_TYPES: ScannedObjectType[] = ['qr'];
+
+export function useQrCodeOutput({onCodeScanned}: QrCodeHandlers) {
+  return useObjectOutput({
+    types: OBJECT_TYPES,
+    onObjectsScanned(objects) {
+      const code = objects
+        .filter(isScannedCode)
+        .find(({value}) => value)?.value;
+      if (code) {
+        onCodeScanned(code);
+      }
+    },
+  });
+}
