@@ -11,6 +11,7 @@ import type {
 } from '../types/entities';
 import type {EventView} from '../types/eventView';
 import type {Unsubscribe} from '../types/subscription';
+import type {SyncTiming} from './timing';
 
 /** `failed` means that nothing is cached and the download failed. */
 export type EventState =
@@ -115,6 +116,8 @@ export interface SyncEngine extends GuestCommands {
   /** The device clock plus its offset to the server, in epoch milliseconds. */
   getCurrentTime(): number;
   onServerMessage(listener: (message: ServerMessage) => void): Unsubscribe;
+  /** Called after each successful poll, reconnect or return to the foreground. */
+  onRefresh(listener: () => void): Unsubscribe;
 }
 
 export interface SyncEngineOptions extends Pick<
@@ -126,4 +129,7 @@ export interface SyncEngineOptions extends Pick<
   api: AxiosInstance;
   /** The current token of `userId`, or `null` once that session has ended. */
   getToken(): string | null;
+  timing?: Partial<SyncTiming>;
+  /** Defaults to `Date.now`. */
+  getDeviceTime?(): number;
 }

@@ -1,0 +1,152 @@
+import {getFailureCode} from '../api/apiError';
+import type {FailureCode} from '../api/apiError';
+import {fetchEventSummaries} from '../api/events';
+import {getEventListKey} from '../db/keys';
+import type {OutboxEntry} from '../db/outboxStore';
+import {removeOtherReplicas} from '../db/replicaStore';
+import {readCachedValue, writeValue} from '../db/values';
+import type {EventSummary} from '../types/entities';
+import {createCoalescedTask} from '../utils/coalescedTask';
+import type {SyncContext} from './context';
+import {EventSync} from './eventSync';
+import type {StorageWriter} from './failureMonitor';
+import type {Outbox} from './outbox';
+import type {EventListState} from './types';
+
+/** An event can run late, so it keeps syncing for this long after its end. */
+const OVERRUN_MS = 12 * 60 * 60 * 1_000;
+
+/** The user's list of events, and an `EventSync` for each one that is in use. */
+export class EventCollection {
+  readonly syncsByEventId = new Map<string, EventSync>();
+  private summaries: EventSummary[] | null = null;
+  private failureCode: FailureCode | null = null;
+  private readonly saveSummaries: StorageWriter;
+
+  readonly refreshList = createCoalescedTask(async () => {
+    if (this.context.isOnline()) {
+      await this.fetchList();
+    } else {
+      this.failureCode = 'network_error';
+    }
+    this.context.publishState();
+  });
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly outbox: Outbox,
+  ) {
+    const {storage, userId, monitor} = context;
+    this.saveSummaries = monitor.createWriter('event_list_write', async () => {
+      await removeOtherReplicas(
+        storage,
+        userId,
+        eventId => this.isListed(eventId) || this.syncsByEventId.has(eventId),
+      );
+      await writeValue(storage, getEventListKey(userId), this.summaries);
+    });
+  }
+
+  /** Whether the last request for the list or for an accessible event failed. */
+  get hasFailure() {
+    return (
+      this.failureCode !== null ||
+      this.getAccessibleSyncs().some(sync => sync.failureCode !== null)
+    );
+  }
+
+  async loadList() {
+    const {storage, userId} = this.context;
+    const summaries = await readCachedValue<EventSummary[]>(
+      storage,
+      getEventListKey(userId),
+    );
+    if (Array.isArray(summaries)) {
+      this.setSummaries(summaries);
+    }
+  }
+
+  getListState(): EventListState {
+    if (this.summaries) {
+      return {status: 'ready', summaries: this.summaries};
+    }
+    return this.failureCode
+      ? {status: 'failed', failureCode: this.failureCode}
+      : {status: 'loading'};
+  }
+
+  async pullEvent(eventId: string) {
+    const sync =
+      this.syncsByEventId.get(eventId) ??
+      new EventSync(this.context, this.outbox, eventId);
+    this.syncsByEventId.set(eventId, sync);
+    await sync.pullChanges();
+    if (sync.hasLostAccess && this.isListed(eventId)) {
+      this.summaries =
+        this.summaries?.filter(summary => summary.event.id !== eventId) ?? null;
+      this.saveSummaries();
+      this.context.publishState();
+    }
+  }
+
+  async refreshAll() {
+    await Promise.all([
+      this.refreshList(),
+      ...this.getAccessibleSyncs().map(sync => sync.pullChanges()),
+    ]);
+  }
+
+  updateProjections(changedEntries: readonly OutboxEntry[]) {
+    this.syncsByEventId.forEach((sync, eventId) => {
+      const guestIds = changedEntries
+        .filter(entry => entry.eventId === eventId)
+        .map(entry => entry.guestId);
+      if (guestIds.length > 0) {
+        sync.updateProjection(guestIds);
+      }
+    });
+  }
+
+  private getAccessibleSyncs() {
+    return [...this.syncsByEventId.values()].filter(
+      sync => !sync.hasLostAccess,
+    );
+  }
+
+  private isListed(eventId: string) {
+    return (
+      this.summaries?.some(summary => summary.event.id === eventId) ?? false
+    );
+  }
+
+  private async fetchList() {
+    try {
+      const summaries = await fetchEventSummaries(
+        this.context.api,
+        this.context.signal,
+      );
+      this.failureCode = null;
+      if (JSON.stringify(summaries) !== JSON.stringify(this.summaries)) {
+        this.setSummaries(summaries);
+        this.saveSummaries();
+      }
+    } catch (error) {
+      this.failureCode = getFailureCode(error);
+      this.context.monitor.reportFailure('event_list', error);
+    }
+  }
+
+  /** Starts syncing each current or upcoming event, and each one whose access is back. */
+  private setSummaries(summaries: EventSummary[]) {
+    this.summaries = summaries;
+    for (const {event} of summaries) {
+      const sync = this.syncsByEventId.get(event.id);
+      const hasEnded =
+        Date.parse(event.ends_at) + OVERRUN_MS <
+        this.context.clock.getCurrentTime();
+      if (sync ? sync.hasLostAccess : !hasEnded) {
+        this.pullEvent(event.id);
+      }
+    }
+  }
+}
