@@ -1,0 +1,34 @@
+import type {PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {READABLE_WIDTH, SPACING} from '../constants/layout';
+import {useAppTheme} from '../constants/theme';
+import {useBottomPadding} from '../hooks/useBottomPadding';
+
+/** A screen's main actions, within reach of the thumb. Give each button a `flex`. */
+export function BottomBar({children}: PropsWithChildren) {
+  const {colors} = useAppTheme();
+  const paddingBottom = useBottomPadding();
+  return (
+    <View
+      style={[
+        styles.bar,
+        {
+          paddingBottom,
+          backgroundColor: colors.surface,
+          borderColor: colors.outline,
+        },
+      ]}>
+      <View style={styles.buttons}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {borderTopWidth: 1, paddingTop: SPACING.gap},
+  buttons: {
+    ...READABLE_WIDTH,
+    flexDirection: 'row',
+    gap: 10,
+    paddingHorizontal: SPACING.gutter,
+  },
+});

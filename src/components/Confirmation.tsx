@@ -1,0 +1,116 @@
+import {useCallback, useState} from 'react';
+import type {PropsWithChildren} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+import {Modal, Portal} from 'react-native-paper';
+import {RADII, SPACING} from '../constants/layout';
+import {createRequiredContext} from '../context/createRequiredContext';
+import {useAppTheme} from '../constants/theme';
+import type {AppTheme} from '../constants/theme';
+import {useIsTapGuardActive} from '../hooks/useIsTapGuardActive';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {Card} from './Card';
+
+export interface ConfirmationOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** `null` leaves only the confirming button. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+interface ConfirmationRequest extends ConfirmationOptions {
+  theme: AppTheme;
+  onAnswer(isConfirmed: boolean): void;
+}
+
+const [Provider, useOpenDialog] =
+  createRequiredContext<(request: ConfirmationRequest) => void>('Confirmation');
+
+/** Returns a function that opens a dialog and resolves to whether the user confirmed. */
+export function useConfirmation() {
+  const openDialog = useOpenDialog();
+  const theme = useAppTheme();
+  return useCallback(
+    (options: ConfirmationOptions) =>
+      new Promise<boolean>(resolve => {
+        Keyboard.dismiss();
+        openDialog({...options, theme, onAnswer: resolve});
+      }),
+    [openDialog, theme],
+  );
+}
+
+export function ConfirmationProvider({children}: PropsWithChildren) {
+  const [request, setRequest] = useState<ConfirmationRequest | null>(null);
+
+  function answerRequest(isConfirmed: boolean) {
+    setRequest(null);
+    request?.onAnswer(isConfirmed);
+  }
+
+  return (
+    <Provider value={setRequest}>
+      <Portal.Host>
+        {children}
+        {request && (
+          <Portal theme={request.theme}>
+            <ConfirmationDialog {...request} onAnswer={answerRequest} />
+          </Portal>
+        )}
+      </Portal.Host>
+    </Provider>
+  );
+}
+
+function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onAnswer,
+}: ConfirmationRequest) {
+  const isTapGuardActive = useIsTapGuardActive();
+  return (
+    <Modal
+      visible
+      dismissable={!isTapGuardActive}
+      onDismiss={() => onAnswer(false)}
+      contentContainerStyle={styles.container}>
+      <Card role="alertdialog" aria-label={title} style={styles.dialog}>
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" style={styles.message}>
+          {message}
+        </AppText>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLocked={isTapGuardActive}
+          onPress={() => onAnswer(true)}
+        />
+        {cancelLabel !== null && (
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            onPress={() => onAnswer(false)}
+          />
+        )}
+      </Card>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.gutter,
+  },
+  dialog: {padding: 24, gap: 10, borderRadius: RADII.sheet},
+  message: {marginBottom: 10},
+});

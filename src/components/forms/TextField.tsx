@@ -1,0 +1,76 @@
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import type {LucideIcon} from 'lucide-react-native';
+import {useState} from 'react';
+import type {ComponentType, ReactNode, Ref} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import type {TextInputProps} from 'react-native';
+import {useAppTheme} from '../../constants/theme';
+import {FONTS, MAX_FONT_SCALE} from '../../constants/typography';
+import {Icon} from '../Icon';
+import {Field, useFieldBoxStyle} from './Field';
+import type {FieldProps} from './Field';
+
+type InputProps = TextInputProps & {ref?: Ref<TextInput>};
+
+export interface TextFieldProps
+  extends FieldProps, Omit<InputProps, 'style' | 'onFocus' | 'onBlur'> {
+  icon?: LucideIcon;
+  trailing?: ReactNode;
+  /** Makes the enclosing `Sheet` rise above the keyboard. */
+  isInSheet?: boolean;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  isOptional,
+  hint,
+  error,
+  icon,
+  trailing,
+  isInSheet,
+  ...inputProps
+}: TextFieldProps) {
+  const {colors, dark} = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useFieldBoxStyle({hasError: Boolean(error), isFocused});
+  const Input = (
+    isInSheet ? BottomSheetTextInput : TextInput
+  ) as ComponentType<InputProps>;
+  return (
+    <Field {...{label, isLabelHidden, isOptional, hint, error}}>
+      <View style={boxStyle}>
+        {icon && <Icon icon={icon} color="textSecondary" />}
+        <Input
+          accessibilityLabel={label}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.primary}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            {color: colors.text},
+          ]}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A line height would push the text off centre on iOS.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    padding: 0,
+    fontFamily: FONTS.medium,
+    fontSize: 16,
+  },
+  multiline: {minHeight: 84, paddingVertical: 14, textAlignVertical: 'top'},
+});
