@@ -1,0 +1,12 @@
+import {EventHomeScreen} from '../screens/EventHome/EventHomeScreen';
+import {EventsScreen} from '../screens/Events/EventsScreen';
+import {SCREEN_OPTIONS, Stack} from './stack';
+
+export function SignedInNavigator() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Events" component={EventsScreen} />
+      <Stack.Screen name="EventHome" component={EventHomeScreen} />
+    </Stack.Navigator>
+  );
+}

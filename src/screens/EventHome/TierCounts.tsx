@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Row} from '../../components/Flex';
+import {TierMark} from '../../components/TierMark';
+import {Touchable} from '../../components/Touchable';
+import {SIZES} from '../../constants/layout';
+import type {EventView} from '../../types/eventView';
+import {formatCount} from '../../utils/formatNumber';
+
+const MAX_TIERS_IN_ONE_ROW = 4;
+
+export function TierCounts({view: {details, counts}}: {view: EventView}) {
+  const navigation = useNavigation();
+  const isGrid = details.tiers.length > MAX_TIERS_IN_ONE_ROW;
+  return (
+    <View style={[styles.tiers, !isGrid && styles.singleRow]}>
+      {details.tiers.map(tier => {
+        const {arrivedCount, listedCount} = counts.byTier[tier.id];
+        return (
+          <Touchable
+            key={tier.id}
+            aria-label={`${tier.name}: ${arrivedCount} of ${listedCount} in`}
+            onPress={() =>
+              navigation.navigate('GuestList', {
+                eventId: details.event.id,
+                tierId: tier.id,
+              })
+            }
+            style={[styles.tier, isGrid && styles.gridCell]}>
+            <Row gap={5}>
+              <TierMark tier={tier} />
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}>
+                {tier.name}
+              </AppText>
+            </Row>
+            <AppText variant="title" isTabular>
+              {formatCount(arrivedCount)}
+              <AppText
+                variant="caption"
+                color="textSecondary">{` /${formatCount(listedCount)}`}</AppText>
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiers: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 8},
+  singleRow: {justifyContent: 'space-between', columnGap: 4},
+  tier: {minHeight: SIZES.touchTarget, maxWidth: '48%', gap: 2},
+  gridCell: {width: '33.3%', paddingRight: 8},
+});
