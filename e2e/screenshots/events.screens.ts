@@ -1,0 +1,31 @@
+import {createUser, signInSampleUser} from '../support/server';
+import {expect, test} from '../support/test';
+import {captureScreen} from './captureScreen';
+
+test('events without any', async ({openPhone}) => {
+  const phone = await openPhone({user: await createUser()});
+  await expect(phone.getText('No events yet – create one')).toBeVisible();
+  await captureScreen(phone, 'events/empty');
+});
+
+test('events and home as owner', async ({openPhone}) => {
+  const phone = await openPhone({user: await signInSampleUser('owner')});
+  await expect(phone.getText('Doors open')).toBeVisible();
+  await captureScreen(phone, 'events/upcoming');
+
+  await phone.openEvent('Ember Nights');
+  await captureScreen(phone, 'event-home/owner');
+
+  await phone.tapButton('More');
+  await expect(phone.getButton('Edit event')).toBeInViewport();
+  await captureScreen(phone, 'event-home/menu');
+});
+
+test('home as promoter before doors', async ({openPhone}) => {
+  const phone = await openPhone({
+    user: await signInSampleUser('promoter'),
+    event: {name: 'Harbour Sessions'},
+  });
+  await expect(phone.getText('RSVPs')).toBeVisible();
+  await captureScreen(phone, 'event-home/promoter');
+});
