@@ -7,12 +7,14 @@ import type {Tone} from '../constants/colors';
 import {RADII, SIZES} from '../constants/layout';
 import {useToneColors} from '../constants/theme';
 import {AppText} from './AppText';
-import {Row} from './Flex';
+import {Column, Row} from './Flex';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
 interface NoticeProps {
   message: string;
+  /** A smaller second line. */
+  detail?: string;
   tone: Tone;
   icon?: LucideIcon;
   onPress?(): void;
@@ -21,6 +23,7 @@ interface NoticeProps {
 /** A tinted line of information, a warning or an error. */
 export function Notice({
   message,
+  detail,
   tone,
   icon = CircleAlert,
   onPress,
@@ -33,12 +36,18 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, {backgroundColor: background}]}>
       <Icon icon={icon} color={foreground} size={18} />
-      <AppText
-        variant="smallBold"
-        color={tone === 'neutral' ? 'text' : foreground}
-        style={styles.message}>
-        {message}
-      </AppText>
+      <Column flex={1} gap={0}>
+        <AppText
+          variant="smallBold"
+          color={tone === 'neutral' ? 'text' : foreground}>
+          {message}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" color={foreground}>
+            {detail}
+          </AppText>
+        ) : null}
+      </Column>
       {onPress && <Icon icon={ChevronRight} color={foreground} size={18} />}
     </Row>
   );
@@ -52,5 +61,4 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: RADII.field,
   },
-  message: {flex: 1},
 });

@@ -12,6 +12,7 @@ import {IconButton} from '../../components/IconButton';
 import {ScreenFrame, ScrollContent} from '../../components/Screen';
 import {useHeaderStyle} from '../../components/ScreenHeader';
 import {Skeleton} from '../../components/Skeleton';
+import {SyncBanner} from '../../components/sync/SyncBanner';
 import {SHADOWS} from '../../constants/colors';
 import {RADII, SIZES, SPACING} from '../../constants/layout';
 import {useAppTheme} from '../../constants/theme';
@@ -55,6 +56,7 @@ export function EventsScreen({navigation}: ScreenProps<'Events'>) {
       <ScrollContent
         onRefresh={engine.refreshEventList}
         top={<View style={styles.topSpace} />}>
+        <SyncBanner />
         {eventList.status === 'loading' && (
           <Skeleton cardHeights={[246]} rowCount={2} />
         )}
