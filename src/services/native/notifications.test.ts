@@ -17,7 +17,7 @@ const ALERT = {
 };
 const NOTIFICATION = {title: 'Sam Lee arrived', body: 'Artist', alert: ALERT};
 
-let flagStorage;
+let storage;
 let notifications;
 
 function setAuthorizationStatus(statusName) {
@@ -33,8 +33,8 @@ function getDisplayedNotification() {
 beforeEach(() => {
   Platform.OS = 'ios';
   clearAllMockStorages();
-  flagStorage = createAsyncStorage('flags');
-  notifications = createNotifications(flagStorage, {reportError: jest.fn()});
+  storage = createAsyncStorage('notifications');
+  notifications = createNotifications(storage, {reportError: jest.fn()});
 });
 
 test.each([
@@ -73,7 +73,7 @@ test('an Android refusal is still denied after a restart', async () => {
 
   await notifications.requestPermission();
 
-  expect(await createNotifications(flagStorage).getPermission()).toBe('denied');
+  expect(await createNotifications(storage).getPermission()).toBe('denied');
 });
 
 test("a notification has its alert's id and the time of its cause", async () => {

@@ -8,9 +8,9 @@ import type {CrashReporter} from '../crashReporter';
 import type {PermissionStatus} from '../device';
 import type {Notifications} from '../push';
 import type {KeyValueStorage} from '../storage';
-import {createInstallationFlag} from './installationFlag';
 import {listenForNotificationPresses} from './notificationPresses';
 
+const REQUESTED_KEY = 'permission_requested';
 const PERMISSION_STATUSES: Record<AuthorizationStatus, PermissionStatus> = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
   [AuthorizationStatus.DENIED]: 'denied',
@@ -23,14 +23,9 @@ function getPermissionStatus(settings: NotificationSettings) {
 }
 
 export function createNotifications(
-  flagStorage: KeyValueStorage,
+  storage: KeyValueStorage,
   crashReporter: CrashReporter,
 ): Notifications {
-  const permissionRequestedFlag = createInstallationFlag(
-    flagStorage,
-    'notification_permission_requested',
-  );
-
   return {
     async getPermission() {
       const status = getPermissionStatus(
@@ -38,14 +33,14 @@ export function createNotifications(
       );
       // Android reports a permission that was never requested as denied.
       if (Platform.OS === 'android' && status === 'denied') {
-        const wasRequested = await permissionRequestedFlag.isSet();
-        return wasRequested ? 'denied' : 'undetermined';
+        const entries = await storage.getMany([REQUESTED_KEY]);
+        return entries[REQUESTED_KEY] ? 'denied' : 'undetermined';
       }
       return status;
     },
     async requestPermission() {
       const settings = await notifee.requestPermission();
-      await permissionRequestedFlag.setFlag();
+      await storage.setMany({[REQUESTED_KEY]: 'true'});
       return getPermissionStatus(settings);
     },
     async showNotification({title, body, alert}) {

@@ -1,4 +1,4 @@
-<!-- These repeat tokens of src/constants/theme.ts. -->
+<!-- These repeat tokens of src/constants/colors.ts. -->
 <resources>
     <color name="app_background">#FAF7F4</color>
     <color name="app_primary">#FF8A3C</color>
