@@ -25,3 +25,7 @@ export function getOutboxPrefix(userId: string) {
 export function getReplicasPrefix(userId: string) {
   return `${getUserPrefix(userId)}replicas/`;
 }
+
+export function getQuickAddKey(userId: string, eventId: string) {
+  return `${getUserPrefix(userId)}quick-add/${eventId}`;
+}

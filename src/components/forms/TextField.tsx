@@ -18,6 +18,8 @@ export interface TextFieldProps
   trailing?: ReactNode;
   /** Makes the enclosing `Sheet` rise above the keyboard. */
   isInSheet?: boolean;
+  /** Starts a `multiline` field at the height of one line. */
+  isCompact?: boolean;
 }
 
 export function TextField({
@@ -29,6 +31,7 @@ export function TextField({
   icon,
   trailing,
   isInSheet,
+  isCompact,
   ...inputProps
 }: TextFieldProps) {
   const {colors, dark} = useAppTheme();
@@ -53,6 +56,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            isCompact && styles.compact,
             {color: colors.text},
           ]}
         />
@@ -73,4 +77,5 @@ const styles = StyleSheet.create({
     fontSize: 16,
   },
   multiline: {minHeight: 84, paddingVertical: 14, textAlignVertical: 'top'},
+  compact: {minHeight: 48, maxHeight: 120, paddingVertical: 13},
 });

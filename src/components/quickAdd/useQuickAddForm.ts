@@ -1,0 +1,101 @@
+import {useRef, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import type {TextInput} from 'react-native';
+import {useServices} from '../../context/services';
+import {useSyncEngine} from '../../context/session';
+import {getHeadcount} from '../../domain/arrival';
+import {isEventFull} from '../../domain/capacity';
+import {findList} from '../../domain/eventDetails';
+import {parseGuestLine} from '../../domain/guestLine';
+import type {EventView} from '../../types/eventView';
+import {useHeadcountGuard} from '../headcount/useHeadcountGuard';
+import {classifyTextChange, hasMultipleLines} from './textChange';
+import type {QuickAddSelection} from './useQuickAddSelection';
+
+export interface QuickAddFormOptions {
+  view: EventView;
+  initialText: string;
+  selection: QuickAddSelection;
+  onChangeText(text: string): void;
+  /** Absent for a role that cannot import. */
+  onPasteLines?(text: string): void;
+}
+
+export function useQuickAddForm({
+  view,
+  initialText,
+  selection: {listId, tierId},
+  onChangeText,
+  onPasteLines,
+}: QuickAddFormOptions) {
+  const engine = useSyncEngine();
+  const {haptics} = useServices();
+  const confirmIncrease = useHeadcountGuard(view);
+  const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string>();
+  const [successMessage, setSuccessMessage] = useState<string>();
+  const parsedLine = parseGuestLine(text);
+
+  function replaceText(nextText: string) {
+    setText(nextText);
+    setError(undefined);
+    onChangeText(nextText);
+  }
+
+  function changeText(nextText: string) {
+    const change = classifyTextChange(text, nextText);
+    if (change === 'submit') {
+      addGuest({isCheckingIn: false});
+    } else if (change === 'paste_lines' && onPasteLines) {
+      onPasteLines(nextText);
+    } else {
+      replaceText(nextText);
+    }
+  }
+
+  async function addGuest({isCheckingIn}: {isCheckingIn: boolean}) {
+    if (hasMultipleLines(text)) {
+      return setError('Add one guest at a time');
+    }
+    if (!parsedLine.isValid) {
+      return setError(text.trim() === '' ? 'Enter a name' : parsedLine.cause);
+    }
+    const guest = {...parsedLine.guest, list_id: listId, tier_id: tierId};
+    const headcount = getHeadcount(guest);
+    const isAllowed = await confirmIncrease({
+      listId,
+      listDelta: headcount,
+      eventDelta: headcount,
+      isCheckingIn,
+    });
+    if (!isAllowed) {
+      return;
+    }
+
+    const eventId = view.details.event.id;
+    if (isCheckingIn) {
+      engine.addAndCheckInGuest(eventId, guest, {
+        isOverCapacityConfirmed: isEventFull(view),
+      });
+    } else {
+      engine.addGuests(eventId, [guest]);
+    }
+    const message = `${guest.name} added to ${findList(view.details, listId)?.name}`;
+    haptics.playFeedback('impact');
+    setSuccessMessage(message);
+    AccessibilityInfo.announceForAccessibility(message);
+    replaceText('');
+    inputRef.current?.focus();
+  }
+
+  return {
+    inputRef,
+    text,
+    error,
+    successMessage,
+    parsedGuest: parsedLine.isValid ? parsedLine.guest : undefined,
+    changeText,
+    addGuest,
+  };
+}
