@@ -539,7 +539,7 @@ paths:
     post:
       operationId: inviteMember
       description: >-
-        Invites an address and mails its join code. 409 `already_member`.
+        Invites an address and mails its join code. 409 `already_member`, 422 `limit_reached`.
       requestBody:
         required: true
         content:
@@ -586,7 +586,7 @@ paths:
     delete:
       operationId: deleteMembership
       description: >-
-        The owner removes a member or revokes an invitation. Any other member leaves.
+        The owner removes a member or revokes an invitation. Any other member leaves, and an invitee declines.
       responses:
         '204':
           description: No content
@@ -1544,6 +1544,7 @@ components:
           status,
           join_code,
           join_code_expires_at,
+          mail_status,
         ]
       properties:
         id: {type: string, format: uuid}
@@ -1556,6 +1557,7 @@ components:
         status: {$ref: '#/components/schemas/MembershipStatus'}
         join_code: {type: string, nullable: true}
         join_code_expires_at: {type: string, format: date-time, nullable: true}
+        mail_status: {type: string, nullable: true, enum: [queued, sent, rejected, rate_limited, failed]}
     TeamMembers:
       type: object
       required: [members]

@@ -8,6 +8,7 @@ import (
 	"ropeline/server/internal/guest"
 	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/platform"
+	"ropeline/server/internal/team"
 )
 
 // handlers implements openapi.StrictServerInterface, in one file per resource.
@@ -19,6 +20,7 @@ type handlers struct {
 	changes  changefeed.Service
 	events   event.Service
 	guests   guest.Service
+	team     team.Service
 }
 
 func newHandlers(dependencies *platform.Dependencies, options Options) *handlers {
@@ -28,5 +30,6 @@ func newHandlers(dependencies *platform.Dependencies, options Options) *handlers
 		changes:  changefeed.NewService(dependencies.DB),
 		events:   event.Service{Dependencies: dependencies},
 		guests:   guest.Service{Dependencies: dependencies},
+		team:     team.Service{Dependencies: dependencies},
 	}
 }
