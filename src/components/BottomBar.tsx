@@ -2,14 +2,17 @@ import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {READABLE_WIDTH, SPACING} from '../constants/layout';
 import {useAppTheme} from '../constants/theme';
+import {useBottomOverlay} from '../hooks/useBottomOverlay';
 import {useBottomPadding} from '../hooks/useBottomPadding';
 
 /** A screen's main actions, within reach of the thumb. Give each button a `flex`. */
 export function BottomBar({children}: PropsWithChildren) {
   const {colors} = useAppTheme();
   const paddingBottom = useBottomPadding();
+  const handleLayout = useBottomOverlay();
   return (
     <View
+      onLayout={handleLayout}
       style={[
         styles.bar,
         {

@@ -8,6 +8,7 @@ import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {createApiClient} from '../api/client';
+import {UndoProvider} from '../components/checkIn/UndoProvider';
 import {ConfirmationProvider} from '../components/Confirmation';
 import {ToastHost} from '../components/Toast';
 import {useAppTheme} from '../constants/theme';
@@ -44,7 +45,9 @@ function SessionScreens() {
   return profile ? (
     <UserProvider key={profile.id} profile={profile}>
       <ThemedContainer>
-        <SignedInNavigator />
+        <UndoProvider>
+          <SignedInNavigator />
+        </UndoProvider>
       </ThemedContainer>
     </UserProvider>
   ) : (

@@ -16,8 +16,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_STYLE, RADII, SPACING} from '../../constants/layout';
 import {useAppTheme} from '../../constants/theme';
 import {useBackButton} from '../../hooks/useBackButton';
+import {useBottomOverlay} from '../../hooks/useBottomOverlay';
 import {useBottomPadding} from '../../hooks/useBottomPadding';
 import {AppText} from '../AppText';
+
+const HANDLE_HEIGHT = 24;
 
 export interface SheetProps {
   title: string;
@@ -53,6 +56,7 @@ function SheetOverlay({
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const handleLayout = useBottomOverlay(HANDLE_HEIGHT);
   useBackButton(onClose);
   return (
     <BottomSheet
@@ -70,6 +74,7 @@ function SheetOverlay({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
+          onLayout={handleLayout}
           style={[CONTENT_STYLE, {paddingBottom}]}>
           <AppText variant="title" role="heading" numberOfLines={2}>
             {title}

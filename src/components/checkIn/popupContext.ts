@@ -1,0 +1,15 @@
+import {createRequiredContext} from '../../context/createRequiredContext';
+import type {CheckInOptions} from '../../sync/types';
+import type {EventView} from '../../types/eventView';
+
+export interface PopupContext {
+  view: EventView;
+  isOverCamera: boolean;
+  /** Whether a tap meant for other content may be under way. */
+  needsTapGuard: boolean;
+  onCheckIn(options: CheckInOptions): void;
+  onClose(): void;
+}
+
+export const [PopupProvider, usePopup] =
+  createRequiredContext<PopupContext>('CheckInPopup');
