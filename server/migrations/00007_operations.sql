@@ -8,15 +8,16 @@ CREATE FUNCTION clamp_client_time(p_time timestamptz) RETURNS timestamptz
 LANGUAGE sql STABLE
 RETURN CASE WHEN p_time > now() + interval '1 minute' THEN now() ELSE p_time END;
 
--- Maps each deleted list and tier of the event to its replacement.
+-- Maps each deleted list and tier of the event to its replacement. It alone bypasses the row
+-- rules, because a deleted list is no longer assigned to its promoters.
 CREATE FUNCTION get_replacements(p_event_id uuid) RETURNS jsonb
-LANGUAGE plpgsql STABLE AS $$
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
     RETURN (
         SELECT jsonb_object_agg(id, replacement_id)
         FROM (SELECT event_id, id, replacement_id FROM guest_lists
               UNION ALL SELECT event_id, id, replacement_id FROM tiers) AS candidates
-        WHERE event_id = p_event_id AND replacement_id IS NOT NULL);
+        WHERE event_id = p_event_id AND replacement_id IS NOT NULL AND get_member_role(event_id) IS NOT NULL);
 END $$;
 
 CREATE FUNCTION resolve_id(p_replacements jsonb, p_id text) RETURNS uuid

@@ -7,6 +7,7 @@ import (
 	"ropeline/server/internal/event"
 	"ropeline/server/internal/guest"
 	"ropeline/server/internal/openapi"
+	"ropeline/server/internal/plan"
 	"ropeline/server/internal/platform"
 	"ropeline/server/internal/team"
 )
@@ -20,6 +21,7 @@ type handlers struct {
 	changes  changefeed.Service
 	events   event.Service
 	guests   guest.Service
+	plans    plan.Service
 	team     team.Service
 }
 
@@ -30,6 +32,7 @@ func newHandlers(dependencies *platform.Dependencies, options Options) *handlers
 		changes:  changefeed.NewService(dependencies.DB),
 		events:   event.Service{Dependencies: dependencies},
 		guests:   guest.Service{Dependencies: dependencies},
+		plans:    plan.Service{Dependencies: dependencies, Verifier: options.ReceiptVerifier},
 		team:     team.Service{Dependencies: dependencies},
 	}
 }
