@@ -1,5 +1,7 @@
 import {EventHomeScreen} from '../screens/EventHome/EventHomeScreen';
 import {EventsScreen} from '../screens/Events/EventsScreen';
+import {ScannerScreen} from '../screens/Scanner/ScannerScreen';
+import {SearchScreen} from '../screens/Search/SearchScreen';
 import {SCREEN_OPTIONS, Stack} from './stack';
 
 export function SignedInNavigator() {
@@ -7,6 +9,8 @@ export function SignedInNavigator() {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Events" component={EventsScreen} />
       <Stack.Screen name="EventHome" component={EventHomeScreen} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
     </Stack.Navigator>
   );
 }
