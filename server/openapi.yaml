@@ -722,6 +722,13 @@ paths:
       operationId: parseSpreadsheet
       description: >-
         Converts a CSV or XLSX file to cell texts. 413 `file_too_large`; 422 `invalid_file`, `legacy_encoding` or `too_many_rows`.
+        For a limit, `fields.file` names it, as in `max_columns=256`.
+      parameters:
+        - name: sheet
+          in: query
+          description: The name of an XLSX sheet. By default, the first visible sheet that has cells.
+          schema: {type: string}
+          x-go-type-skip-optional-pointer: true
       requestBody:
         required: true
         content:
@@ -1662,6 +1669,13 @@ components:
       required: [rows]
       properties:
         rows: {type: array, items: {type: array, items: {type: string}}}
+        sheet_name:
+          {description: The XLSX sheet that was read., type: string, x-go-type-skip-optional-pointer: true}
+        sheet_names:
+          description: The visible sheets of an XLSX file.
+          type: array
+          items: {type: string}
+          x-go-type-skip-optional-pointer: true
     GuestImport:
       type: object
       required: [guests]
