@@ -23,6 +23,8 @@ const INITIAL_STATE = {
   isAwake: false,
   clipboardText: '',
   haptics: [] as HapticFeedback[],
+  /** What a screen reader was asked to say. */
+  announcements: [] as string[],
   notifications: [] as AlertNotification[],
   shares: [] as ShareContent[],
 };

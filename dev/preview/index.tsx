@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
-import {AppRegistry, BackHandler, TextInput} from 'react-native';
+import {AppRegistry} from 'react-native';
 import App from '../../App';
 import type {Session} from '../../src/types/entities';
 import {Controls} from './Controls';
 import {previewDevice} from './device';
 import type {DeviceState} from './device';
 import {blockRequestsInAirplaneMode} from './network';
+import {patchReactNativeWeb} from './reactNativeWeb';
 import {createPreviewServices, storeSession} from './services';
 
 declare global {
@@ -18,16 +19,6 @@ declare global {
     };
     previewDevice: typeof previewDevice;
   }
-}
-
-/** Fills gaps in react-native-web, so that the app needs no code for the browser. */
-function patchReactNativeWeb() {
-  // The bottom sheet calls currentlyFocusedInput, which exists only under its former name.
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: TextInput.State.currentlyFocusedField,
-  });
-  // The original logs an error on every call.
-  BackHandler.addEventListener = () => ({remove() {}});
 }
 
 function renderRoot(elementId: string, content: ReactNode) {

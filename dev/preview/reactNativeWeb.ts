@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {AccessibilityInfo, BackHandler, TextInput} from 'react-native';
+import type {TextInputProps} from 'react-native';
+import {previewDevice} from './device';
+
+/** Fills gaps in react-native-web, so that the app needs no code for the browser. */
+export function patchReactNativeWeb() {
+  patchTextInput();
+  patchBackHandler();
+  AccessibilityInfo.announceForAccessibility = announcement =>
+    previewDevice.setState(({announcements}) => ({
+      announcements: [...announcements, announcement],
+    }));
+}
+
+function patchTextInput() {
+  // The bottom sheet calls currentlyFocusedInput, which exists only under its former name.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+  });
+
+  // submitBehavior exists only as its predecessor, blurOnSubmit.
+  const component = TextInput as unknown as {
+    render(props: TextInputProps, ref: unknown): ReactNode;
+  };
+  const {render} = component;
+  component.render = (props, ref) =>
+    render(
+      props.submitBehavior === 'submit'
+        ? {blurOnSubmit: false, ...props}
+        : props,
+      ref,
+    );
+}
+
+/** The Escape key stands in for Android's back button. */
+function patchBackHandler() {
+  const handlers = new Set<() => unknown>();
+  BackHandler.addEventListener = (_, handler) => {
+    const callHandler = handler as () => unknown;
+    handlers.add(callHandler);
+    return {remove: () => handlers.delete(callHandler)};
+  };
+  document.addEventListener('keyup', event => {
+    if (event.key === 'Escape') {
+      [...handlers].reverse().some(callHandler => callHandler());
+    }
+  });
+}
