@@ -38,3 +38,10 @@ export function getDecimalCount(currency: string): number {
 export function findCurrencySymbol(currency: string): string | undefined {
   return SYMBOLS[currency];
 }
+
+/** A national currency's code starts with its region, as USD does for "en-US". */
+export function getLocaleCurrency(locale: string): string {
+  const region = locale.match(/-([A-Z]{2})\b/)?.[1];
+  const codes = Object.keys(CURRENCY_NAMES);
+  return codes.find(code => code.slice(0, 2) === region) ?? 'EUR';
+}

@@ -1,3 +1,4 @@
+import {EventFormScreen} from '../screens/EventForm/EventFormScreen';
 import {EventHomeScreen} from '../screens/EventHome/EventHomeScreen';
 import {EventsScreen} from '../screens/Events/EventsScreen';
 import {ScannerScreen} from '../screens/Scanner/ScannerScreen';
@@ -11,6 +12,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="EventHome" component={EventHomeScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="EventForm" component={EventFormScreen} />
     </Stack.Navigator>
   );
 }

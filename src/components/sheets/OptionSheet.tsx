@@ -34,27 +34,36 @@ export function OptionSheet<Value>({
     <Sheet {...sheetProps}>
       <RowGroup>
         {options.map(option => (
-          <Touchable
+          <OptionRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+            option={option}
+            isSelected={option.value === value}
             onPress={() => {
               sheetProps.onClose();
               onChange(option.value);
-            }}>
-            <ListRow
-              title={option.label}
-              detail={option.detail}
-              leading={option.leading}
-              trailing={
-                option.value === value && (
-                  <Icon icon={Check} color="primaryText" />
-                )
-              }
-            />
-          </Touchable>
+            }}
+          />
         ))}
       </RowGroup>
     </Sheet>
+  );
+}
+
+interface OptionRowProps {
+  option: Option<unknown>;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function OptionRow({option, isSelected, onPress}: OptionRowProps) {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
+      <ListRow
+        title={option.label}
+        detail={option.detail}
+        leading={option.leading}
+        trailing={isSelected && <Icon icon={Check} color="primaryText" />}
+      />
+    </Touchable>
   );
 }
