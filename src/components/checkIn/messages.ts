@@ -11,7 +11,10 @@ import {joinDetails} from '../../utils/formatText';
 const MINUTE_MS = 60_000;
 
 /** "Amara Okafor +2". */
-export function formatPartyName({name, plus_ones}: Guest) {
+export function formatPartyName({
+  name,
+  plus_ones,
+}: Pick<Guest, 'name' | 'plus_ones'>) {
   return plus_ones > 0 ? `${name} +${plus_ones}` : name;
 }
 

@@ -1,8 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Users from 'lucide-react-native/icons/users';
 import {getHeadcount} from '../../domain/arrival';
 import {hasPermission} from '../../domain/permissions';
 import {Badge} from '../Badge';
 import {Button} from '../Button';
+import {describeCapacityWarnings} from '../checkIn/messages';
 import {Row} from '../Flex';
 import {ListField} from '../forms/ListField';
 import {TextField} from '../forms/TextField';
@@ -41,7 +43,16 @@ export function QuickAddForm({
         />
       )}
       <FreeLimitNotice view={view} />
-      <ListFullNotice view={view} listId={selection.listId} />
+      {canCheckIn ? (
+        describeCapacityWarnings(view, {
+          listId: selection.listId,
+          admittedCount: headcount,
+        }).map(message => (
+          <Notice key={message} tone="warning" icon={Users} message={message} />
+        ))
+      ) : (
+        <ListFullNotice view={view} listId={selection.listId} />
+      )}
       <SameNameNotice view={view} name={form.parsedGuest?.name ?? ''} />
       <TextField
         ref={form.inputRef}

@@ -11,6 +11,8 @@ import {useQuickAddSelection} from './useQuickAddSelection';
 interface QuickAddSheetProps {
   view: EventView;
   initialText?: string;
+  /** Overrides the last used list. */
+  initialListId?: string;
   onClose(): void;
 }
 
@@ -18,12 +20,16 @@ interface QuickAddSheetProps {
 export function QuickAddSheet({
   view,
   initialText = '',
+  initialListId,
   onClose,
 }: QuickAddSheetProps) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const {event, membership} = view.details;
-  const [selection, saveSelection] = useQuickAddSelection(view.details);
+  const [selection, saveSelection] = useQuickAddSelection(
+    view.details,
+    initialListId,
+  );
   // The form unmounts while another screen, such as Plan, has focus.
   const [draftText, setDraftText] = useState(initialText);
   const [isDismissed, setIsDismissed] = useState(false);

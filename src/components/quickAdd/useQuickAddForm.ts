@@ -4,10 +4,13 @@ import type {TextInput} from 'react-native';
 import {useServices} from '../../context/services';
 import {useSyncEngine} from '../../context/session';
 import {getHeadcount} from '../../domain/arrival';
-import {isEventFull} from '../../domain/capacity';
+import {needsOverCapacityConfirmation} from '../../domain/checkIn';
 import {findList} from '../../domain/eventDetails';
 import {parseGuestLine} from '../../domain/guestLine';
+import type {GuestDetails} from '../../domain/guestSchema';
 import type {EventView} from '../../types/eventView';
+import {formatPartyName} from '../checkIn/messages';
+import {useAnnounceCheckIn} from '../checkIn/UndoProvider';
 import {useHeadcountGuard} from '../headcount/useHeadcountGuard';
 import {classifyTextChange, hasMultipleLines} from './textChange';
 import type {QuickAddSelection} from './useQuickAddSelection';
@@ -31,6 +34,7 @@ export function useQuickAddForm({
   const engine = useSyncEngine();
   const {haptics} = useServices();
   const confirmIncrease = useHeadcountGuard(view);
+  const announceCheckIn = useAnnounceCheckIn();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
@@ -54,6 +58,13 @@ export function useQuickAddForm({
     }
   }
 
+  function announceAddition(guest: GuestDetails) {
+    const message = `${formatPartyName(guest)} added to ${findList(view.details, listId)?.name}`;
+    haptics.playFeedback('impact');
+    setSuccessMessage(message);
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
   async function addGuest({isCheckingIn}: {isCheckingIn: boolean}) {
     if (hasMultipleLines(text)) {
       return setError('Add one guest at a time');
@@ -75,16 +86,18 @@ export function useQuickAddForm({
 
     const eventId = view.details.event.id;
     if (isCheckingIn) {
-      engine.addAndCheckInGuest(eventId, guest, {
-        isOverCapacityConfirmed: isEventFull(view),
-      });
+      const isOverCapacityConfirmed = needsOverCapacityConfirmation(
+        view,
+        listId,
+      );
+      announceCheckIn(
+        engine.addAndCheckInGuest(eventId, guest, {isOverCapacityConfirmed}),
+      );
+      setSuccessMessage(undefined);
     } else {
       engine.addGuests(eventId, [guest]);
+      announceAddition(guest);
     }
-    const message = `${guest.name} added to ${findList(view.details, listId)?.name}`;
-    haptics.playFeedback('impact');
-    setSuccessMessage(message);
-    AccessibilityInfo.announceForAccessibility(message);
     replaceText('');
     inputRef.current?.focus();
   }

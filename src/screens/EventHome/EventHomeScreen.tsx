@@ -1,5 +1,6 @@
 import {EventGate} from '../../components/EventGate';
 import {ScreenFrame, ScrollContent} from '../../components/Screen';
+import {SyncBanner} from '../../components/sync/SyncBanner';
 import {useSyncEngine} from '../../context/session';
 import {getEventPhase} from '../../domain/eventPhase';
 import {hasPermission} from '../../domain/permissions';
@@ -32,6 +33,7 @@ function EventHome({view}: {view: EventView}) {
         onRefresh={() => engine.refreshEvent(event.id)}
         top={<EventHeader details={view.details} />}>
         <CapacityCard view={view} />
+        <SyncBanner view={view} />
         {hasPermission(membership.role, 'view_reports') && (
           <ManagementTiles details={view.details} />
         )}

@@ -1,0 +1,82 @@
+import * as v from 'valibot';
+import type {Guest, Role} from '../types/entities';
+import {getHeadcount} from './arrival';
+import type {HeadcountIncrease} from './capacity';
+import {guestDetailsSchema} from './guestSchema';
+
+export const guestFormSchema = v.object({
+  ...guestDetailsSchema.entries,
+  list_id: v.pipe(v.string(), v.nonEmpty('Choose a list')),
+  tier_id: v.string(),
+  rsvp: v.picklist(['pending', 'yes', 'maybe', 'no']),
+});
+
+export type GuestFormValues = v.InferOutput<typeof guestFormSchema>;
+
+const FIELD_NAMES = v.keyof(guestFormSchema).options;
+
+export function getFormValues(guest: Guest): GuestFormValues {
+  const {name, contact, plus_ones, note, list_id, tier_id, rsvp} = guest;
+  return {
+    name,
+    contact: contact ?? '',
+    plus_ones,
+    note,
+    list_id,
+    tier_id,
+    rsvp,
+  };
+}
+
+/** An update carries only these, so another device's edits to other fields survive. */
+export function getChangedFields(
+  savedValues: GuestFormValues,
+  values: GuestFormValues,
+): Partial<GuestFormValues> {
+  return Object.fromEntries(
+    FIELD_NAMES.filter(name => values[name] !== savedValues[name]).map(name => [
+      name,
+      values[name],
+    ]),
+  );
+}
+
+/**
+ * The form's values after `baseGuest` became `guest`: edited fields keep the
+ * user's input unless they are now locked, and the others follow `guest`.
+ */
+export function mergeRemoteEdit(
+  values: GuestFormValues,
+  baseGuest: Guest,
+  guest: Guest,
+  role: Role,
+): GuestFormValues {
+  const {list_id, tier_id, plus_ones} = guest;
+  return {
+    ...getFormValues(guest),
+    ...getChangedFields(getFormValues(baseGuest), values),
+    ...(isGuestLocked(guest, role) && {list_id, tier_id, plus_ones}),
+  };
+}
+
+/** `guest` is `undefined` for a new guest. */
+export function getHeadcountIncrease(
+  guest: Guest | undefined,
+  values: GuestFormValues,
+): HeadcountIncrease {
+  const headcount = getHeadcount(values);
+  const eventDelta = headcount - (guest ? getHeadcount(guest) : 0);
+  return {
+    listId: values.list_id,
+    listDelta: guest?.list_id === values.list_id ? eventDelta : headcount,
+    eventDelta,
+  };
+}
+
+/**
+ * Whether `role` can neither delete the guest nor change the tier, list or
+ * plus-ones, which would rewrite capacity and profit.
+ */
+export function isGuestLocked(guest: Guest, role: Role) {
+  return role === 'promoter' && guest.arrived_count > 0;
+}

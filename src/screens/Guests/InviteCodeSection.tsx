@@ -1,0 +1,43 @@
+import Copy from 'lucide-react-native/icons/copy';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {GuestQrCode} from '../../components/GuestQrCode';
+import {SectionHeader} from '../../components/SectionHeader';
+import {showToast} from '../../components/Toast';
+import {useServices} from '../../context/services';
+
+const QR_CODE_SIZE = 165;
+
+export function InviteCodeSection({code}: {code: string}) {
+  const {clipboard} = useServices();
+
+  function copyCode() {
+    clipboard.copyText(code);
+    showToast({tone: 'success', title: 'Invite code copied'});
+  }
+
+  return (
+    <>
+      <SectionHeader title="Invite code" />
+      <Card style={styles.card}>
+        <GuestQrCode code={code} size={QR_CODE_SIZE} />
+        <AppText variant="smallBold" isCentered selectable>
+          {code}
+        </AppText>
+        <Button
+          label="Copy code"
+          icon={Copy}
+          variant="secondary"
+          layout="compact"
+          onPress={copyCode}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {alignItems: 'center'},
+});

@@ -1,0 +1,122 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useConfirmation} from '../../components/Confirmation';
+import {useHeadcountGuard} from '../../components/headcount/useHeadcountGuard';
+import {showToast} from '../../components/Toast';
+import {useSyncEngine} from '../../context/session';
+import {deriveArrival} from '../../domain/arrival';
+import {
+  getChangedFields,
+  getFormValues,
+  getHeadcountIncrease,
+  guestFormSchema,
+  isGuestLocked,
+  mergeRemoteEdit,
+} from '../../domain/guestEdit';
+import type {GuestFormValues} from '../../domain/guestEdit';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useForm} from '../../hooks/useForm';
+import type {Guest} from '../../types/entities';
+import type {EventView} from '../../types/eventView';
+import {formatQuantity} from '../../utils/formatNumber';
+
+export interface GuestFormOptions {
+  view: EventView;
+  /** Absent for a new guest. */
+  guest?: Guest;
+  initialListId?: string;
+}
+
+export function useGuestForm({view, guest, initialListId}: GuestFormOptions) {
+  const navigation = useNavigation();
+  const engine = useSyncEngine();
+  const requestConfirmation = useConfirmation();
+  const confirmIncrease = useHeadcountGuard(view);
+  const {event, membership, lists, tiers} = view.details;
+
+  // The version of the guest that the form's values were last merged with.
+  const [baseGuest, setBaseGuest] = useState(guest);
+  const baseValues: GuestFormValues = baseGuest
+    ? getFormValues(baseGuest)
+    : {
+        name: '',
+        contact: '',
+        plus_ones: 0,
+        note: '',
+        list_id: initialListId ?? lists.at(0)?.id ?? '',
+        tier_id: tiers[0].id,
+        rsvp: 'pending',
+      };
+  const form = useForm({
+    schema: guestFormSchema,
+    initialValues: baseValues,
+    onSubmit: saveGuest,
+  });
+  const allowLeaving = useDiscardGuard(
+    Object.keys(getChangedFields(baseValues, form.values)).length > 0,
+  );
+
+  const {setValues} = form;
+  useEffect(() => {
+    if (guest && baseGuest && guest !== baseGuest) {
+      setValues(values =>
+        mergeRemoteEdit(values, baseGuest, guest, membership.role),
+      );
+      setBaseGuest(guest);
+    }
+  }, [guest, baseGuest, membership.role, setValues]);
+
+  // A check-in of the whole party follows the party's size.
+  const arrivalDelta = guest
+    ? deriveArrival({...guest, plus_ones: form.values.plus_ones})
+        .arrived_count - guest.arrived_count
+    : 0;
+
+  function closeForm(title: string, guestName: string) {
+    showToast({tone: 'success', title, detail: guestName});
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  async function saveGuest(values: GuestFormValues) {
+    const increase = getHeadcountIncrease(guest, values);
+    if (
+      !(await confirmIncrease({...increase, isCheckingIn: arrivalDelta > 0}))
+    ) {
+      return;
+    }
+    if (guest) {
+      engine.updateGuest(
+        event.id,
+        guest.id,
+        getChangedFields(baseValues, values),
+      );
+    } else {
+      engine.addGuests(event.id, [values]);
+    }
+    closeForm(guest ? 'Guest saved' : 'Guest added', values.name);
+  }
+
+  async function deleteGuest({id, name, arrived_count}: Guest) {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this guest?',
+      message:
+        arrived_count > 0
+          ? `${name} is already checked in. Deleting undoes that, and takes ${formatQuantity(arrived_count, 'person', 'people')} off the count.`
+          : `${name} will be taken off the list, and their invitation will stop working.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      engine.deleteGuest(event.id, id);
+      closeForm('Guest deleted', name);
+    }
+  }
+
+  return {
+    form,
+    arrivalDelta,
+    isLocked: guest !== undefined && isGuestLocked(guest, membership.role),
+    deleteGuest,
+  };
+}
