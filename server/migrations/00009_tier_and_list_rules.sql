@@ -61,9 +61,9 @@ BEGIN
 END $$;
 
 CREATE TRIGGER apply_replacement AFTER UPDATE OF replacement_id ON tiers
-FOR EACH ROW EXECUTE FUNCTION apply_replacement('tier_id');
+FOR EACH ROW WHEN (NEW.replacement_id IS DISTINCT FROM OLD.replacement_id) EXECUTE FUNCTION apply_replacement('tier_id');
 CREATE TRIGGER apply_replacement AFTER UPDATE OF replacement_id ON guest_lists
-FOR EACH ROW EXECUTE FUNCTION apply_replacement('list_id');
+FOR EACH ROW WHEN (NEW.replacement_id IS DISTINCT FROM OLD.replacement_id) EXECUTE FUNCTION apply_replacement('list_id');
 
 -- A promoter does not inherit the replacement: it holds other people's guests.
 CREATE FUNCTION unassign_deleted_list() RETURNS trigger
@@ -75,6 +75,6 @@ BEGIN
 END $$;
 
 CREATE TRIGGER unassign_deleted_list AFTER UPDATE OF replacement_id ON guest_lists
-FOR EACH ROW EXECUTE FUNCTION unassign_deleted_list();
+FOR EACH ROW WHEN (NEW.replacement_id IS DISTINCT FROM OLD.replacement_id) EXECUTE FUNCTION unassign_deleted_list();
 
 -- +goose StatementEnd
