@@ -3,7 +3,8 @@ import type {DownloadProgress, EventView} from '../types/eventView';
 import {getHeadcount} from './arrival';
 import {getRemainingEventCapacity, isEventFull, isListFull} from './capacity';
 
-const TRAILING_INVITE_CODE = /[0-9A-Za-z]{21}$/;
+const INVITE_CODE_LENGTH = 21;
+const INVITE_CODE_PATTERN = new RegExp(`^[0-9A-Za-z]{${INVITE_CODE_LENGTH}}$`);
 
 /** A guest as last seen, or a code that matched no guest when it was scanned. */
 export type ScanTarget = {guest: Guest} | {code: string};
@@ -95,13 +96,16 @@ export function canCheckInWithoutPopup(view: EventView, guest: Guest) {
   );
 }
 
-/**
- * Returns the invite code at the end of `query`: a keyboard-type scanner appends
- * to the text in the field. A query that matches a name is not a code.
- */
+/** Returns the invite code that `query` holds, or `undefined` for a name. */
 export function findInviteCode({guests}: EventView, query: string) {
-  const code = query.trim().match(TRAILING_INVITE_CODE)?.[0];
-  return code && guests.searchByName(query).matches.length === 0
-    ? code
-    : undefined;
+  const text = query.trim();
+  // A keyboard-type scanner appends its code to the previous query.
+  const suffix = text.slice(-INVITE_CODE_LENGTH);
+  if (guests.getByCode(suffix)) {
+    return suffix;
+  }
+  const isUnknownCode =
+    INVITE_CODE_PATTERN.test(text) &&
+    guests.searchByName(text).matches.length === 0;
+  return isUnknownCode ? text : undefined;
 }

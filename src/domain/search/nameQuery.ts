@@ -1,8 +1,10 @@
 import {normalizeName} from './normalizeName';
 
-const MIN_TYPO_TERM_LENGTH = 4;
-/** Thai, Hangul, kana and Han: scripts that write a name without spaces. */
-const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9fff]/;
+/** A shorter query with one error starts too many names, so it must be a whole word. */
+const MIN_TYPO_PREFIX_LENGTH = 4;
+/** Thai, Lao, Myanmar, Hangul, Khmer, kana and Han write a name without spaces. */
+const UNSPACED_SCRIPT =
+  /[\u0e00-\u0eff\u1000-\u109f\u1100-\u11ff\u1780-\u17ff\u3040-\u9fff]/;
 
 export interface NameQuery {
   /** Every term starts a word of the name. */
@@ -17,7 +19,7 @@ export function buildSearchKey(name: string): string {
   return separated === joined ? ` ${joined}` : ` ${joined} ${separated}`;
 }
 
-/** Returns `null` when `text` has no letter or digit. */
+/** Returns `null` when `text` is blank. */
 export function parseNameQuery(text: string): NameQuery | null {
   const {separated, joined} = normalizeName(text);
   if (joined === '') {
@@ -27,7 +29,11 @@ export function parseNameQuery(text: string): NameQuery | null {
   const patterns = terms.map(buildPattern);
   const separatedPatterns =
     separated === joined ? null : separated.split(' ').map(buildPattern);
-  const typoMatchers = terms.map(createTypoMatcher);
+  const typoMatchers = terms.map(term =>
+    createTypoMatcher(term, {
+      isWholeWord: joined.length < MIN_TYPO_PREFIX_LENGTH,
+    }),
+  );
 
   return {
     isMatch: searchKey =>
@@ -38,7 +44,6 @@ export function parseNameQuery(text: string): NameQuery | null {
       return (
         missingIndex !== -1 &&
         findMissingIndex(searchKey, patterns, missingIndex + 1) === -1 &&
-        (terms.length > 1 || terms[0].length >= MIN_TYPO_TERM_LENGTH) &&
         typoMatchers[missingIndex](searchKey)
       );
     },
@@ -66,7 +71,11 @@ function findMissingIndex(
   return -1;
 }
 
-function createTypoMatcher(term: string) {
+function createTypoMatcher(
+  term: string,
+  {isWholeWord}: {isWholeWord: boolean},
+) {
+  const terminator = isWholeWord ? ' ' : '';
   // One error leaves the text on one side of the middle letter intact, which
   // rules out most names before they are split into words.
   const middleIndex = Math.floor((term.length - 1) / 2);
@@ -75,7 +84,9 @@ function createTypoMatcher(term: string) {
   return (searchKey: string) =>
     middleIndex > 0 &&
     (searchKey.includes(prefix) || searchKey.includes(suffix)) &&
-    searchKey.split(' ').some(word => startsWithOneTypo(word, term));
+    searchKey
+      .split(' ')
+      .some(word => startsWithOneTypo(word + terminator, term + terminator));
 }
 
 /** Allows one wrong, extra, missing or transposed letter in `term`. */
