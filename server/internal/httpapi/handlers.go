@@ -9,6 +9,7 @@ import (
 	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/plan"
 	"ropeline/server/internal/platform"
+	"ropeline/server/internal/spreadsheet"
 	"ropeline/server/internal/team"
 )
 
@@ -16,23 +17,25 @@ import (
 type handlers struct {
 	openapi.StrictServerInterface
 
-	db       *database.DB
-	accounts account.Service
-	changes  changefeed.Service
-	events   event.Service
-	guests   guest.Service
-	plans    plan.Service
-	team     team.Service
+	db           *database.DB
+	accounts     account.Service
+	changes      changefeed.Service
+	events       event.Service
+	guests       guest.Service
+	plans        plan.Service
+	team         team.Service
+	spreadsheets spreadsheet.Service
 }
 
 func newHandlers(dependencies *platform.Dependencies, options Options) *handlers {
 	return &handlers{
-		db:       dependencies.DB,
-		accounts: account.Service{Dependencies: dependencies},
-		changes:  changefeed.NewService(dependencies.DB),
-		events:   event.Service{Dependencies: dependencies},
-		guests:   guest.Service{Dependencies: dependencies},
-		plans:    plan.Service{Dependencies: dependencies, Verifier: options.ReceiptVerifier},
-		team:     team.Service{Dependencies: dependencies},
+		db:           dependencies.DB,
+		accounts:     account.Service{Dependencies: dependencies},
+		changes:      changefeed.NewService(dependencies.DB),
+		events:       event.Service{Dependencies: dependencies},
+		guests:       guest.Service{Dependencies: dependencies},
+		plans:        plan.Service{Dependencies: dependencies, Verifier: options.ReceiptVerifier},
+		team:         team.Service{Dependencies: dependencies},
+		spreadsheets: spreadsheet.NewService(dependencies.DB),
 	}
 }
