@@ -18,6 +18,7 @@ import {RADII, SIZES, SPACING} from '../../constants/layout';
 import {useAppTheme} from '../../constants/theme';
 import {useSyncEngine} from '../../context/session';
 import {FREE_HEADCOUNT_LIMIT} from '../../domain/capacity';
+import {useBottomOverlay} from '../../hooks/useBottomOverlay';
 import {useBottomPadding} from '../../hooks/useBottomPadding';
 import type {ScreenProps} from '../../navigation/routes';
 import {useSyncState} from '../../sync/hooks';
@@ -28,6 +29,7 @@ export function EventsScreen({navigation}: ScreenProps<'Events'>) {
   const engine = useSyncEngine();
   const headerStyle = useHeaderStyle();
   const bottom = useBottomPadding();
+  const handleButtonLayout = useBottomOverlay(bottom);
   const eventList = useSyncState(state => state.eventList);
   const hasEvents =
     eventList.status === 'ready' && eventList.summaries.length > 0;
@@ -78,7 +80,11 @@ export function EventsScreen({navigation}: ScreenProps<'Events'>) {
         <View style={styles.floatingButtonSpace} />
       </ScrollContent>
       {hasEvents && (
-        <Button {...newEventProps} style={[styles.floatingButton, {bottom}]} />
+        <Button
+          {...newEventProps}
+          onLayout={handleButtonLayout}
+          style={[styles.floatingButton, {bottom}]}
+        />
       )}
     </ScreenFrame>
   );
