@@ -891,8 +891,13 @@ components:
       type: string
       minLength: 8
       x-oapi-codegen-extra-tags: {validate: 'required,min=8,max_bytes=72'}
+    Password:
+      description: A password to verify. bcrypt would ignore whatever follows 72 bytes.
+      type: string
+      minLength: 1
+      x-oapi-codegen-extra-tags: {validate: 'required,max_bytes=72'}
     Secret:
-      description: A password or a code to verify.
+      description: A code to verify. Letter case, spaces and hyphens are ignored.
       type: string
       minLength: 1
       maxLength: 256
@@ -1034,12 +1039,12 @@ components:
       required: [email, password]
       properties:
         email: {$ref: '#/components/schemas/EmailAddress'}
-        password: {$ref: '#/components/schemas/Secret'}
+        password: {$ref: '#/components/schemas/Password'}
     ChangePasswordRequest:
       type: object
       required: [current_password, new_password]
       properties:
-        current_password: {$ref: '#/components/schemas/Secret'}
+        current_password: {$ref: '#/components/schemas/Password'}
         new_password: {$ref: '#/components/schemas/NewPassword'}
     ForgotPasswordRequest:
       type: object
@@ -1057,7 +1062,7 @@ components:
       type: object
       required: [password]
       properties:
-        password: {$ref: '#/components/schemas/Secret'}
+        password: {$ref: '#/components/schemas/Password'}
     Session:
       type: object
       required: [token, profile]

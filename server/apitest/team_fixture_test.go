@@ -49,3 +49,8 @@ func (c *eventClient) getMembershipPath(suffix string) string {
 func (c inviteeClient) sendJoinCode(joinCode string) apiResponse {
 	return c.post(c.getMembershipPath("/accept"), openapi.AcceptMembershipRequest{JoinCode: joinCode})
 }
+
+func (c inviteeClient) backdateJoinCode(interval string) {
+	c.t.Helper()
+	c.executeAsSystem("UPDATE join_codes SET expires_at = expires_at - ?::interval WHERE membership_id = ?", interval, c.membershipID)
+}

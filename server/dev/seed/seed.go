@@ -6,6 +6,7 @@ import (
 	_ "embed"
 	"encoding/json"
 	"fmt"
+	"net/netip"
 	"strings"
 
 	"ropeline/server/internal/access"
@@ -44,7 +45,7 @@ func CreateSampleData(ctx context.Context, dependencies *platform.Dependencies) 
 	var team []sampleUser
 	for _, user := range logins.Accounts {
 		request := openapi.SignUpRequest{Email: user.Email, Password: logins.Password, DisplayName: user.DisplayName}
-		session, err := account.Service{Dependencies: dependencies}.SignUp(ctx, request)
+		session, err := account.Service{Dependencies: dependencies}.SignUp(ctx, netip.Prefix{}, request)
 		if err != nil {
 			return err
 		}

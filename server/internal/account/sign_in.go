@@ -2,24 +2,30 @@ package account
 
 import (
 	"context"
-
-	"golang.org/x/crypto/bcrypt"
+	"net/netip"
 
 	"ropeline/server/internal/apierror"
-	"ropeline/server/internal/model"
 	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/validation"
 )
 
 // SignIn verifies the credentials and starts a session.
-func (s Service) SignIn(ctx context.Context, request openapi.SignInRequest) (openapi.Session, error) {
-	var account model.Account
-	err := s.DB.AsSystem(ctx).Find(&account, "email = ?", validation.NormalizeEmail(request.Email)).Error
+func (s Service) SignIn(ctx context.Context, client netip.Prefix, request openapi.SignInRequest) (openapi.Session, error) {
+	email := validation.NormalizeEmail(request.Email)
+	if err := s.consumeEmailAttempt(ctx, signInLimit, client, email); err != nil {
+		return openapi.Session{}, err
+	}
+	account, isFound, err := s.findAccount(ctx, email)
 	if err != nil {
 		return openapi.Session{}, err
 	}
-	if bcrypt.CompareHashAndPassword([]byte(account.PasswordHash), []byte(request.Password)) != nil {
+	if !isFound {
+		// Hashing costs as much as comparing, so the response time does not reveal an unknown email.
+		_, _ = s.hashPassword(request.Password)
+	}
+	if !isFound || !hasPassword(account, request.Password) {
 		return openapi.Session{}, apierror.New(openapi.ErrorCodeInvalidCredentials, "email or password is incorrect")
 	}
-	return s.createSession(s.DB.AsSystem(ctx), account)
+	s.Limiter.ResetAttempts(ctx, signInLimit, buildSubject(client, email))
+	return s.createSession(s.DB.AsSystem(ctx), getActor(account))
 }

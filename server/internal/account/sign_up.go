@@ -2,10 +2,10 @@ package account
 
 import (
 	"context"
+	"net/netip"
 	"strings"
 
 	"github.com/google/uuid"
-	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
 
 	"ropeline/server/internal/apierror"
@@ -16,15 +16,18 @@ import (
 )
 
 // SignUp creates an account with its profile and starts a session.
-func (s Service) SignUp(ctx context.Context, request openapi.SignUpRequest) (session openapi.Session, err error) {
-	passwordHash, err := bcrypt.GenerateFromPassword([]byte(request.Password), s.Config.BcryptCost)
+func (s Service) SignUp(ctx context.Context, client netip.Prefix, request openapi.SignUpRequest) (session openapi.Session, err error) {
+	if err := s.consumeClientAttempt(ctx, "sign_up", client); err != nil {
+		return session, err
+	}
+	passwordHash, err := s.hashPassword(request.Password)
 	if err != nil {
 		return session, err
 	}
 	account := model.Account{
 		ID:             uuid.New(),
 		Email:          validation.NormalizeEmail(request.Email),
-		PasswordHash:   string(passwordHash),
+		PasswordHash:   passwordHash,
 		SessionVersion: 1,
 	}
 	profile := model.Profile{ID: account.ID, DisplayName: strings.TrimSpace(request.DisplayName)}
@@ -36,7 +39,7 @@ func (s Service) SignUp(ctx context.Context, request openapi.SignUpRequest) (ses
 		if err := tx.Select("id", "display_name").Create(&profile).Error; err != nil {
 			return err
 		}
-		session, err = s.createSession(tx, account)
+		session, err = s.createSession(tx, getActor(account))
 		return err
 	})
 	if database.IsUniqueViolation(err) {

@@ -3,6 +3,7 @@ package config
 
 import (
 	"fmt"
+	"net/netip"
 	"net/url"
 	"strings"
 
@@ -18,6 +19,11 @@ type Config struct {
 	PublicURL     string `env:"PUBLIC_URL,notEmpty"`
 	JWTSecret     string `env:"JWT_SECRET,notEmpty"`
 	BcryptCost    int    `env:"BCRYPT_COST" envDefault:"12"`
+
+	// TrustedProxies holds the CIDR ranges of the peers whose X-Forwarded-For header is read.
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	// AuthAttemptsPerAddress limits each public /auth route, per client address and 15 minutes.
+	AuthAttemptsPerAddress int `env:"AUTH_ATTEMPTS_PER_ADDRESS" envDefault:"300"`
 
 	Database Database
 	Redis    Redis
@@ -68,6 +74,9 @@ func Load(environment map[string]string) (Config, error) {
 	}
 	if len(settings.JWTSecret) < minimumSecretLength {
 		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(settings.JWTSecret), minimumSecretLength)
+	}
+	if settings.AuthAttemptsPerAddress < 1 {
+		return Config{}, fmt.Errorf("AUTH_ATTEMPTS_PER_ADDRESS is %d, expected at least 1", settings.AuthAttemptsPerAddress)
 	}
 	if publicURL, err := url.Parse(settings.PublicURL); err != nil || publicURL.Host == "" {
 		return Config{}, fmt.Errorf("PUBLIC_URL %q is not an absolute URL", settings.PublicURL)

@@ -44,6 +44,7 @@ func NewApp(dependencies *platform.Dependencies, hub *realtime.Hub, options Opti
 		options.ConfigureApp(app)
 	}
 	app.Use(rejectEncodedBody, setRequestDeadline, newAuthenticationMiddleware(dependencies.Tokens))
+	app.Use("/auth", newClientMiddleware(dependencies.Config.TrustedProxies))
 	app.Get("/socket", websocket.New(hub.ServeSocket))
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 

@@ -41,9 +41,7 @@ func (l *Limiter) ConsumeAttempt(ctx context.Context, limit Limit, subject strin
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 
-	// The subject can be an email address, which must not be stored in Redis.
-	key := fmt.Sprintf("%s:%s:%x", l.namespace, limit.Name, sha256.Sum256([]byte(subject)))
-	result, err := l.limiter.Allow(ctx, key, redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period})
+	result, err := l.limiter.Allow(ctx, l.buildKey(limit, subject), redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period})
 	if err != nil {
 		slog.WarnContext(ctx, "rate limit not checked", "limit", limit.Name, "error", err)
 		return nil
@@ -53,4 +51,18 @@ func (l *Limiter) ConsumeAttempt(ctx context.Context, limit Limit, subject strin
 			limit.Name, limit.Count, limit.Period, result.RetryAfter.Round(time.Second))
 	}
 	return nil
+}
+
+// ResetAttempts clears the count of subject, so that a limit applies to consecutive failures only.
+func (l *Limiter) ResetAttempts(ctx context.Context, limit Limit, subject string) {
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
+	if err := l.limiter.Reset(ctx, l.buildKey(limit, subject)); err != nil {
+		slog.WarnContext(ctx, "rate limit not reset", "limit", limit.Name, "error", err)
+	}
+}
+
+// buildKey hashes subject, which can hold an email address that must not be stored in Redis.
+func (l *Limiter) buildKey(limit Limit, subject string) string {
+	return fmt.Sprintf("%s:%s:%x", l.namespace, limit.Name, sha256.Sum256([]byte(subject)))
 }

@@ -1,10 +1,15 @@
 package token
 
 import (
+	"crypto/hmac"
+	"crypto/sha256"
+	"fmt"
 	"strings"
 	"unicode"
 
 	gonanoid "github.com/matoous/go-nanoid/v2"
+
+	"ropeline/server/internal/access"
 )
 
 const (
@@ -31,4 +36,12 @@ func NormalizeCode(text string) string {
 		}
 		return -1
 	}, text)
+}
+
+// HashResetCode binds code to the actor's session version, so a password change invalidates it.
+// The hash is keyed, because 37 bits would not withstand an offline search.
+func (s Signer) HashResetCode(actor access.Actor, code string) []byte {
+	digest := hmac.New(sha256.New, s.Secret)
+	digest.Write(fmt.Appendf(nil, "reset_code:%s:%d:%s", actor.UserID, actor.SessionVersion, code))
+	return digest.Sum(nil)
 }
