@@ -42,6 +42,7 @@ func (c *client) setMemberEvents(eventIDs []uuid.UUID) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	c.memberEventIDs = eventIDs
+	c.changedEventIDs = slices.DeleteFunc(c.changedEventIDs, func(id uuid.UUID) bool { return !slices.Contains(eventIDs, id) })
 }
 
 func (c *client) markEventsChanged(eventIDs []uuid.UUID) {
