@@ -1,5 +1,10 @@
 import type {ReactNode} from 'react';
-import {AccessibilityInfo, BackHandler, TextInput} from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  TextInput,
+} from 'react-native';
 import type {TextInputProps} from 'react-native';
 import {previewDevice} from './device';
 
@@ -7,6 +12,7 @@ import {previewDevice} from './device';
 export function patchReactNativeWeb() {
   patchTextInput();
   patchBackHandler();
+  Keyboard.metrics = () => undefined;
   AccessibilityInfo.announceForAccessibility = announcement =>
     previewDevice.setState(({announcements}) => ({
       announcements: [...announcements, announcement],
