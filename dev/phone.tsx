@@ -6,16 +6,10 @@ import {name as appName} from '../app.json';
 import type {Services} from '../src/services';
 import {createNativeServices} from '../src/services/native';
 import {createFakeBilling} from './fakes/billing';
-import {createScriptedPush} from './fakes/pushService';
+import {ALERT_KINDS, createScriptedPush} from './fakes/pushService';
 
 const SERVER_PORT = 8080;
 const BILLING_OUTCOMES = ['confirm', 'decline', 'hang'] as const;
-const ALERT_KINDS = [
-  'new_guest',
-  'vip_arrival',
-  'event_full',
-  'list_full',
-] as const;
 
 /** The development server runs on the host that served this bundle. */
 function getServerUrl() {

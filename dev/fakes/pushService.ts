@@ -24,6 +24,8 @@ const SCRIPTED_PAYLOADS: Record<Alert['kind'], Alert['payload']> = {
   list_full: {list_name: 'Press', headcount: 20, capacity: 20},
 };
 
+export const ALERT_KINDS = Object.keys(SCRIPTED_PAYLOADS) as Alert['kind'][];
+
 /** The server has neither this alert nor its event. */
 function createScriptedAlert(kind: Alert['kind']): Alert {
   return {

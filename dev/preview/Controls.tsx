@@ -3,6 +3,7 @@ import {signIn} from '../../src/api/account';
 import {createApiClient} from '../../src/api/client';
 import type {Services} from '../../src/services';
 import type {BillingOutcome} from '../fakes/billing';
+import {ALERT_KINDS} from '../fakes/pushService';
 import {CameraControls} from './CameraControls';
 import {previewDevice, useDeviceState} from './device';
 import {storeSession} from './services';
@@ -15,12 +16,6 @@ const SWITCHES = [
 const PERMISSIONS = [
   ['cameraPermission', 'Camera permission'],
   ['notificationPermission', 'Notification permission'],
-] as const;
-const ALERT_KINDS = [
-  'new_guest',
-  'vip_arrival',
-  'event_full',
-  'list_full',
 ] as const;
 
 /** The panel beside the phone's frame. */

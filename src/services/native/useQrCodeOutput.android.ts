@@ -9,9 +9,10 @@ export function useQrCodeOutput({onCodeScanned, onError}: QrCodeHandlers) {
   return useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned(barcodes) {
-      const code = barcodes.find(barcode => barcode.rawValue)?.rawValue;
-      if (code) {
-        onCodeScanned(code);
+      for (const {rawValue} of barcodes) {
+        if (rawValue) {
+          onCodeScanned(rawValue);
+        }
       }
     },
     onError,

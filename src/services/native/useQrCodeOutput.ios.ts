@@ -9,11 +9,10 @@ export function useQrCodeOutput({onCodeScanned}: QrCodeHandlers) {
   return useObjectOutput({
     types: OBJECT_TYPES,
     onObjectsScanned(objects) {
-      const code = objects
-        .filter(isScannedCode)
-        .find(({value}) => value)?.value;
-      if (code) {
-        onCodeScanned(code);
+      for (const {value} of objects.filter(isScannedCode)) {
+        if (value) {
+          onCodeScanned(value);
+        }
       }
     },
   });

@@ -31,12 +31,12 @@ describe.each([
       output.onObjectsScanned(codes.map(value => ({value}))),
   },
 ])('$platform', ({useOutput, emitFrame}) => {
-  test('a frame reports only its first readable code', () => {
+  test('a frame reports each of its readable codes', () => {
     const {output, onCodeScanned} = renderOutput(useOutput);
 
     emitFrame(output, [undefined, 'code-1', 'code-2']);
 
-    expect(onCodeScanned.mock.calls).toEqual([['code-1']]);
+    expect(onCodeScanned.mock.calls).toEqual([['code-1'], ['code-2']]);
   });
 
   test('a frame without a code reports nothing', () => {
