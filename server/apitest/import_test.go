@@ -1,0 +1,119 @@
+package apitest
+
+import (
+	"bytes"
+	"net/http"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"gorm.io/gorm"
+
+	"ropeline/server/internal/openapi"
+)
+
+func TestParseReturnsAnEmptyArrayForABlankRow(t *testing.T) {
+	t.Parallel()
+
+	response := createEvent(t).parseSpreadsheet([]byte("Name;Tier\n\nZoë;VIP\n")).requireStatus(http.StatusOK)
+
+	assert.JSONEq(t, `{"rows": [["Name", "Tier"], [], ["Zoë", "VIP"]]}`, string(response.body))
+}
+
+func TestParseRefusesAFileOver20MB(t *testing.T) {
+	t.Parallel()
+
+	response := createEvent(t).parseSpreadsheet(bytes.Repeat([]byte("a"), 20<<20+1))
+
+	assert.Contains(t, response.requireError(http.StatusRequestEntityTooLarge, openapi.ErrorCodeFileTooLarge).Message, "20 MB")
+}
+
+func TestParseRefusesABodyWithoutAFile(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+
+	owner.post(owner.getPath("/spreadsheets/parse"), jsonObject{}).requireError(http.StatusBadRequest, openapi.ErrorCodeMalformedRequest)
+}
+
+func TestDoorStaffCanNeitherParseNorImport(t *testing.T) {
+	t.Parallel()
+	door := createEvent(t).addMember(openapi.RoleDoor)
+
+	door.parseSpreadsheet([]byte("Ann")).requireError(http.StatusForbidden, openapi.ErrorCodeForbidden)
+	door.importGuests(door.buildGuestRow(0)).requireError(http.StatusForbidden, openapi.ErrorCodeForbidden)
+}
+
+func TestRepeatedImportCreatesOnlyTheMissingGuests(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+	firstRow, secondRow := owner.buildGuestRow(1), owner.buildGuestRow(2)
+	owner.importGuests(firstRow).requireStatus(http.StatusOK)
+
+	result := decodeBody[openapi.GuestImportResult](owner.importGuests(firstRow, secondRow).requireStatus(http.StatusOK))
+
+	assert.Equal(t, 1, result.CreatedCount)
+	assert.Equal(t, 5, owner.getChanges(0).TotalHeadcount)
+}
+
+func TestRepeatedImportLeavesAnEditedGuestUnchanged(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+	row := owner.buildGuestRow(0)
+	owner.importGuests(row).requireStatus(http.StatusOK)
+	owner.patch(owner.getGuestPath(row.ID), jsonObject{"note": "Table 4"}).requireStatus(http.StatusOK)
+	expected := owner.getGuest(row.ID)
+
+	owner.importGuests(row).requireStatus(http.StatusOK)
+
+	assert.Equal(t, expected, owner.getGuest(row.ID))
+}
+
+func TestImportOverTheFreeLimitAddsNobody(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+
+	response := owner.importGuests(owner.buildGuestRow(10), owner.buildGuestRow(10), owner.buildGuestRow(2))
+
+	response.requireError(http.StatusUnprocessableEntity, openapi.ErrorCodeFreeLimitReached)
+	assert.Empty(t, owner.getChanges(0).Guests)
+}
+
+func TestOnlyAPromoterCannotImportPastAListCapacity(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+	promoter := owner.addMember(openapi.RolePromoter)
+	owner.writeAsSystem(func(tx *gorm.DB) error {
+		return tx.Table("guest_lists").Where("id = ?", owner.mainListID).Update("capacity", 2).Error
+	})
+	promoter.importGuests(promoter.buildGuestRow(1)).requireStatus(http.StatusOK)
+
+	promoter.importGuests(promoter.buildGuestRow(0)).requireError(http.StatusUnprocessableEntity, openapi.ErrorCodeListFull)
+	owner.importGuests(owner.buildGuestRow(0)).requireStatus(http.StatusOK)
+}
+
+func TestPromoterCannotImportIntoAnUnassignedList(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+	row := owner.buildGuestRow(0)
+	row.ListID = decodeBody[openapi.GuestList](owner.post(owner.getPath("/lists"), jsonObject{"name": "Press"}).requireStatus(http.StatusCreated)).ID
+
+	owner.addMember(openapi.RolePromoter).importGuests(row).requireError(http.StatusForbidden, openapi.ErrorCodeForbidden)
+}
+
+func TestImportValidatesEveryRow(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+
+	response := owner.importGuests(owner.buildGuestRow(0), owner.buildGuestRow(11))
+
+	assert.Contains(t, response.requireError(http.StatusUnprocessableEntity, openapi.ErrorCodeValidationFailed).Fields, "plus_ones")
+}
+
+func TestImportRefusesMoreThan1000RowsInOneTransaction(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+
+	response := owner.importGuests(slices.Repeat([]openapi.GuestCreateRow{owner.buildGuestRow(0)}, 1001)...)
+
+	assert.Equal(t, "max=1000", response.requireError(http.StatusUnprocessableEntity, openapi.ErrorCodeValidationFailed).Fields["guests"])
+}

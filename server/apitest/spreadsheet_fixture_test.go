@@ -1,0 +1,38 @@
+package apitest
+
+import (
+	"bytes"
+	"mime/multipart"
+	"net/http"
+
+	"github.com/stretchr/testify/require"
+
+	"ropeline/server/internal/openapi"
+)
+
+func (c *apiClient) uploadFile(method, path string, content []byte) apiResponse {
+	c.t.Helper()
+	var body bytes.Buffer
+	writer := multipart.NewWriter(&body)
+	part, err := writer.CreateFormFile("file", "upload")
+	require.NoError(c.t, err)
+	_, err = part.Write(content)
+	require.NoError(c.t, err)
+	require.NoError(c.t, writer.Close())
+	return c.sendRequest(method, path, http.Header{"Content-Type": {writer.FormDataContentType()}}, &body)
+}
+
+func (c *eventClient) parseSpreadsheet(content []byte) apiResponse {
+	return c.uploadFile(http.MethodPost, c.getPath("/spreadsheets/parse"), content)
+}
+
+func (c *eventClient) importGuests(rows ...openapi.GuestCreateRow) apiResponse {
+	return c.post(c.getPath("/guest-imports"), openapi.GuestImport{Guests: rows})
+}
+
+// getExportedRows exports the guests and returns the file's cells as the parse call reads them.
+func (c *eventClient) getExportedRows(format string) [][]string {
+	c.t.Helper()
+	file := c.get(c.getPath("/export?format=" + format)).requireStatus(http.StatusOK)
+	return decodeBody[openapi.SpreadsheetRows](c.parseSpreadsheet(file.body).requireStatus(http.StatusOK)).Rows
+}
