@@ -705,7 +705,7 @@ paths:
     post:
       operationId: markAlertsRead
       description: >-
-        Clears the caller's unread marks.
+        Marks one of the caller's alerts as read, with all that are listed after it.
       requestBody:
         required: true
         content:
@@ -808,7 +808,7 @@ paths:
     get:
       operationId: getInvitationPage
       description: >-
-        Serves the guest's page.
+        Serves the guest's page. Under `/invitations/`, a failure is an HTML page too: 404 for a wrong link, 410 for a deleted guest or event.
       security: []
       responses:
         '200':
@@ -1614,7 +1614,7 @@ components:
     # Alerts
     AlertPayload:
       description: >-
-        `new_guest` has `guest_count` and `added_by_names`, and the guest when there is one. `vip_arrival` has the guest and the tier. `event_full` has `headcount` and `capacity`. `list_full` has those and the list.
+        `new_guest` has `guest_count` and `added_by_names`, the guest when there is one, and `list_id` when all are on one list. `vip_arrival` has the guest and the tier. `event_full` has `headcount` and `capacity`. `list_full` has those and the list.
       type: object
       properties:
         guest_id: {type: string, format: uuid}
@@ -1651,15 +1651,9 @@ components:
         next_cursor: {type: integer, format: int64, nullable: true}
     MarkAlertsReadRequest:
       type: object
-      required: [alert_ids]
+      required: [newest_alert_id]
       properties:
-        alert_ids:
-          {
-            type: array,
-            maxItems: 500,
-            items: {type: string, format: uuid},
-            x-oapi-codegen-extra-tags: {validate: 'required,max=500'},
-          }
+        newest_alert_id: {type: string, format: uuid, x-oapi-codegen-extra-tags: {validate: required}}
 
     # Import and invitations
     FileUpload:

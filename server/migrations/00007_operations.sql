@@ -126,6 +126,9 @@ BEGIN
         RETURN;
     END IF;
 
+    -- Triggers date the alerts that this operation causes with this time.
+    PERFORM set_config('ropeline.operation_time', coalesce(v_row ->> 'checked_in_at', p_operation ->> 'created_at'), true);
+
     CASE p_operation ->> 'kind'
     WHEN 'guests.create' THEN
         IF insert_guests(p_event_id, jsonb_build_array(v_row), v_created_at) = 0 THEN

@@ -24,6 +24,8 @@ type Mailbox struct {
 	Address string
 	// IsUnavailable makes the server answer every session with a temporary failure.
 	IsUnavailable atomic.Bool
+	// SessionCount is the number of accepted sessions.
+	SessionCount atomic.Int64
 
 	server   *smtp.Server
 	mutex    sync.Mutex
@@ -41,6 +43,7 @@ func StartMailbox() (*Mailbox, error) {
 		if mailbox.IsUnavailable.Load() {
 			return nil, &smtp.SMTPError{Code: 421, Message: "service unavailable"}
 		}
+		mailbox.SessionCount.Add(1)
 		return &mailSession{mailbox: mailbox}, nil
 	}))
 	go func() { _ = mailbox.server.Serve(listener) }()

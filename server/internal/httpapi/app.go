@@ -47,6 +47,7 @@ func NewApp(dependencies *platform.Dependencies, hub *realtime.Hub, options Opti
 	app.Use("/auth", newClientMiddleware(dependencies.Config.TrustedProxies))
 	app.Get("/socket", websocket.New(hub.ServeSocket))
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
+	registerInvitationMiddleware(app)
 
 	routeHandlers := newHandlers(dependencies, options)
 	openapi.RegisterHandlers(app, openapi.NewStrictHandler(routeHandlers, []openapi.StrictMiddlewareFunc{validateRequest}))

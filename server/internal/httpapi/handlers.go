@@ -2,10 +2,12 @@ package httpapi
 
 import (
 	"ropeline/server/internal/account"
+	"ropeline/server/internal/alert"
 	"ropeline/server/internal/changefeed"
 	"ropeline/server/internal/database"
 	"ropeline/server/internal/event"
 	"ropeline/server/internal/guest"
+	"ropeline/server/internal/invitation"
 	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/plan"
 	"ropeline/server/internal/platform"
@@ -22,6 +24,8 @@ type handlers struct {
 	changes      changefeed.Service
 	events       event.Service
 	guests       guest.Service
+	alerts       alert.Service
+	invitations  invitation.Service
 	plans        plan.Service
 	team         team.Service
 	spreadsheets spreadsheet.Service
@@ -34,6 +38,8 @@ func newHandlers(dependencies *platform.Dependencies, options Options) *handlers
 		changes:      changefeed.NewService(dependencies.DB),
 		events:       event.Service{Dependencies: dependencies},
 		guests:       guest.Service{Dependencies: dependencies},
+		alerts:       alert.Service{Dependencies: dependencies},
+		invitations:  invitation.Service{Dependencies: dependencies},
 		plans:        plan.Service{Dependencies: dependencies, Verifier: options.ReceiptVerifier},
 		team:         team.Service{Dependencies: dependencies},
 		spreadsheets: spreadsheet.NewService(dependencies.DB),

@@ -26,6 +26,7 @@ type Message struct {
 	Subject    string
 	Heading    string
 	Paragraphs []string
+	Details    []Detail
 	// QRImage is an optional PNG, shown above Code.
 	QRImage   []byte
 	CodeLabel string
@@ -34,6 +35,12 @@ type Message struct {
 	LinkLabel string
 	LinkURL   string
 	Footnote  string
+}
+
+// Detail is one labelled line of a Message.
+type Detail struct {
+	Label string
+	Value string
 }
 
 func buildMIMEMessage(fromAddress *netmail.Address, message Message) (*gomail.Msg, error) {

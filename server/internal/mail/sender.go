@@ -61,27 +61,12 @@ func NewSender(settings config.Mail) (*Sender, error) {
 	return &Sender{host: address.Hostname(), options: options, fromAddress: fromAddress}, nil
 }
 
-// SendMessage delivers one message. The error never includes the recipient, so it is safe to log.
+// SendMessage delivers one message on a connection of its own.
 func (s *Sender) SendMessage(ctx context.Context, message Message) error {
-	mimeMessage, err := buildMIMEMessage(s.fromAddress, message)
+	connection, err := s.Connect(ctx)
 	if err != nil {
 		return err
 	}
-	client, err := gomail.NewClient(s.host, s.options...)
-	if err != nil {
-		return err
-	}
-
-	err = client.DialAndSendWithContext(ctx, mimeMessage)
-	sendError, isSendError := errors.AsType[*gomail.SendError](err)
-	switch {
-	case mimeMessage.IsDelivered():
-		return nil
-	case !isSendError:
-		return err
-	case sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= 500:
-		return ErrRecipientRejected
-	default:
-		return fmt.Errorf("SMTP failure while %s: reply code %d", sendError.Reason, sendError.ErrorCode())
-	}
+	defer connection.Close()
+	return connection.SendMessage(message)
 }

@@ -16,7 +16,11 @@
       <td style="padding:28px 24px;background:#FFFFFF;border:1px solid #EAE3DA;border-radius:20px">
         <h1 style="margin:0 0 12px;font-size:24px;line-height:30px;font-weight:800">{{.Heading}}</h1>
         {{range .Paragraphs}}<p style="margin:0 0 12px;color:#6B615A">{{.}}</p>{{end}}
-        {{if .QRImage}}<img src="cid:qr.png" width="232" height="232" alt="QR code" style="display:block;margin:0 auto">{{end}}
+        {{range .Details}}<div style="padding:10px 0;border-top:1px solid #EAE3DA">
+          <div style="color:#6B615A;font-size:12px;line-height:16px;font-weight:600">{{.Label}}</div>
+          <div style="font-weight:700">{{.Value}}</div>
+        </div>{{end}}
+        {{if .QRImage}}<img src="cid:qr.png" width="231" height="231" alt="QR code" style="display:block;margin:0 auto">{{end}}
         <div style="margin-top:16px;padding:14px 8px;background:#F3EEE8;border-radius:16px;text-align:center">
           <div style="color:#6B615A;font-size:12px;font-weight:600">{{.CodeLabel}}</div>
           <div style="font:700 {{if .QRImage}}16px{{else}}26px{{end}}/32px Menlo,Consolas,monospace;letter-spacing:1px">{{.Code}}</div>
