@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import type {PropsWithChildren} from 'react';
 import {AppState} from 'react-native';
+import {createSessionRenewal} from '../sync/sessionUpdates';
 import {createUserRuntime} from '../sync/userRuntime';
 import type {UserRuntime} from '../sync/userRuntime';
 import type {Profile} from '../types/entities';
@@ -47,6 +48,9 @@ function useUserRuntime(userId: string) {
         engine.handleForeground();
       }
     });
+    engine.onRefresh(
+      createSessionRenewal(sessionStore, api, engine.getCurrentTime),
+    );
     engine.start();
     setRuntime({api, engine});
     return () => {

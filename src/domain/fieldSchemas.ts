@@ -35,19 +35,23 @@ export const emailSchema = v.pipe(
   ),
 );
 
-export const passwordSchema = v.pipe(
+const passwordTextSchema = v.pipe(
   v.string(),
+  v.maxBytes(
+    MAX_PASSWORD_BYTES,
+    `That’s too long. A password has up to ${MAX_PASSWORD_BYTES} letters, or fewer with accents or emoji`,
+  ),
+);
+
+export const passwordSchema = v.pipe(
+  passwordTextSchema,
   v.nonEmpty('Enter your password'),
 );
 
 export const newPasswordSchema = v.pipe(
-  v.string(),
+  passwordTextSchema,
   v.check(
     password => countCharacters(password) >= MIN_PASSWORD_LENGTH,
     `Use at least ${MIN_PASSWORD_LENGTH} characters`,
-  ),
-  v.maxBytes(
-    MAX_PASSWORD_BYTES,
-    `That’s too long. Use up to ${MAX_PASSWORD_BYTES} letters, or fewer with accents or emoji`,
   ),
 );

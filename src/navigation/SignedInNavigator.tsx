@@ -7,6 +7,12 @@ import {SearchScreen} from '../screens/Search/SearchScreen';
 import {GuestFormScreen} from '../screens/Guests/GuestFormScreen';
 import {GuestListScreen} from '../screens/Guests/GuestListScreen';
 import {StatsScreen} from '../screens/Stats/StatsScreen';
+import {ChangePasswordScreen} from '../screens/Settings/ChangePasswordScreen';
+import {DeleteAccountScreen} from '../screens/Settings/DeleteAccountScreen';
+import {DisplayNameScreen} from '../screens/Settings/DisplayNameScreen';
+import {SettingsScreen} from '../screens/Settings/SettingsScreen';
+import {MemberFormScreen} from '../screens/Team/MemberFormScreen';
+import {TeamScreen} from '../screens/Team/TeamScreen';
 import {SCREEN_OPTIONS, Stack} from './stack';
 
 export function SignedInNavigator() {
@@ -21,6 +27,12 @@ export function SignedInNavigator() {
       <Stack.Screen name="GuestForm" component={GuestFormScreen} />
       <Stack.Screen name="Stats" component={StatsScreen} />
       <Stack.Screen name="Activity" component={ActivityScreen} />
+      <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,7 @@
 import {SignInScreen} from '../screens/Auth/SignInScreen';
 import {SignUpScreen} from '../screens/Auth/SignUpScreen';
+import {ForgotPasswordScreen} from '../screens/Auth/ForgotPasswordScreen';
+import {ResetPasswordScreen} from '../screens/Auth/ResetPasswordScreen';
 import {SCREEN_OPTIONS, Stack} from './stack';
 
 export function SignedOutNavigator() {
@@ -7,6 +9,8 @@ export function SignedOutNavigator() {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }

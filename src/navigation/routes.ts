@@ -37,6 +37,7 @@ export type RouteParams = {
   Alerts: undefined;
   SyncProblems: undefined;
   Settings: undefined;
+  DisplayName: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
 };

@@ -14,6 +14,11 @@ export interface SessionState {
   /** Starts a session, or replaces its token or profile. */
   setSession(session: Session): Promise<void>;
   expireSession(): Promise<void>;
+  /**
+   * Ignores `expireSession` while `work` runs. A request that ends the current
+   * token makes the server refuse that token before its own reply arrives.
+   */
+  suspendExpiry(work: () => Promise<void>): Promise<void>;
   clearSession(): Promise<void>;
 }
 
@@ -29,6 +34,8 @@ export function createSessionStore({
   }
 
   return createStore<SessionState>((set, get) => {
+    let suspensionCount = 0;
+
     const saveSession = createCoalescedTask(async () => {
       const {session} = get();
       const storedProfile = await readCachedValue<Profile>(
@@ -71,7 +78,15 @@ export function createSessionStore({
         });
       },
       setSession: session => updateSession(session),
-      expireSession: () => updateSession(null, get().session?.profile),
+      async expireSession() {
+        if (suspensionCount === 0) {
+          await updateSession(null, get().session?.profile);
+        }
+      },
+      suspendExpiry(work) {
+        suspensionCount++;
+        return work().finally(() => suspensionCount--);
+      },
       clearSession: () => updateSession(null),
     };
   });

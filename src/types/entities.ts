@@ -17,6 +17,8 @@ export type Role = Schemas['Role'];
 export type Rsvp = Schemas['Rsvp'];
 export type ServerMessage = Schemas['ServerMessage'];
 export type Session = Schemas['Session'];
+export type TeamInvitation = Schemas['TeamInvitation'];
+export type TeamMember = Schemas['TeamMember'];
 export type Tier = Schemas['Tier'];
 
 /** A guest on this device. `qr_code` is null until the server has the guest. */

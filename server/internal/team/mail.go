@@ -121,7 +121,7 @@ func buildMessage(queued queuedMail) mail.Message {
 		Heading:   fmt.Sprintf("Join the team for %s", queued.EventName),
 		Paragraphs: []string{
 			fmt.Sprintf("%s invited you as %s.", queued.OwnerName, roleDescriptions[queued.Role]),
-			fmt.Sprintf("Open Ropeline and sign in or sign up with %s. Tap the invitation on Events, then enter this code.", queued.InvitedEmail),
+			fmt.Sprintf("Open Ropeline and sign in or sign up with %s. Your invitation is waiting on the Events screen: enter this code there.", queued.InvitedEmail),
 		},
 		CodeLabel: "Join code",
 		Code:      token.FormatCode(queued.Code),

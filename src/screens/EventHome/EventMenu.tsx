@@ -9,6 +9,7 @@ import {MenuButton} from '../../components/sheets/MenuButton';
 import type {MenuAction} from '../../components/sheets/MenuButton';
 import {hasPermission} from '../../domain/permissions';
 import type {EventDetails} from '../../types/entities';
+import {useLeaveEventAction} from './useLeaveEventAction';
 
 const DESTINATIONS = [
   {
@@ -39,11 +40,9 @@ const DESTINATIONS = [
   {label: 'Plan', icon: Ticket, route: 'Plan', permission: 'view_event'},
 ] as const;
 
-export function EventMenu({
-  details: {event, membership},
-}: {
-  details: EventDetails;
-}) {
+export function EventMenu({details}: {details: EventDetails}) {
+  const {event, membership} = details;
+  const leaveAction = useLeaveEventAction(details);
   const navigation = useNavigation();
   const actions: MenuAction[] = DESTINATIONS.map(
     ({label, icon, route, permission}) => ({
@@ -53,5 +52,11 @@ export function EventMenu({
       onPress: () => navigation.navigate(route, {eventId: event.id}),
     }),
   );
-  return <MenuButton title={event.name} variant="cover" actions={actions} />;
+  return (
+    <MenuButton
+      title={event.name}
+      variant="cover"
+      actions={[...actions, leaveAction]}
+    />
+  );
 }

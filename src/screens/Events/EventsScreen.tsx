@@ -21,8 +21,10 @@ import {FREE_HEADCOUNT_LIMIT} from '../../domain/capacity';
 import {useBottomOverlay} from '../../hooks/useBottomOverlay';
 import {useBottomPadding} from '../../hooks/useBottomPadding';
 import type {ScreenProps} from '../../navigation/routes';
+import {useTeamInvitations} from '../../queries/teamInvitations';
 import {useSyncState} from '../../sync/hooks';
 import {EventSections} from './EventSections';
+import {TeamInvitationCard} from './TeamInvitationCard';
 
 export function EventsScreen({navigation}: ScreenProps<'Events'>) {
   const {colors} = useAppTheme();
@@ -31,6 +33,7 @@ export function EventsScreen({navigation}: ScreenProps<'Events'>) {
   const bottom = useBottomPadding();
   const handleButtonLayout = useBottomOverlay(bottom);
   const eventList = useSyncState(state => state.eventList);
+  const teamInvitations = useTeamInvitations();
   const hasEvents =
     eventList.status === 'ready' && eventList.summaries.length > 0;
   const newEventProps = {
@@ -56,9 +59,17 @@ export function EventsScreen({navigation}: ScreenProps<'Events'>) {
         </Row>
       </View>
       <ScrollContent
-        onRefresh={engine.refreshEventList}
+        onRefresh={() =>
+          Promise.all([engine.refreshEventList(), teamInvitations.refetch()])
+        }
         top={<View style={styles.topSpace} />}>
         <SyncBanner />
+        {teamInvitations.data?.map(invitation => (
+          <TeamInvitationCard
+            key={invitation.membership_id}
+            invitation={invitation}
+          />
+        ))}
         {eventList.status === 'loading' && (
           <Skeleton cardHeights={[246]} rowCount={2} />
         )}

@@ -1,0 +1,12 @@
+import {useSyncState} from '../../sync/hooks';
+import {formatQuantity} from '../../utils/formatNumber';
+
+/** `undefined` unless erasing the user's data would lose pending changes or sync problems. */
+export function useUnsentChangesWarning() {
+  const unsentCount = useSyncState(
+    state => state.pendingChangeCount + state.problems.length,
+  );
+  return unsentCount > 0
+    ? `You’ll lose ${formatQuantity(unsentCount, 'change')} that this phone hasn’t been able to send.`
+    : undefined;
+}

@@ -1,0 +1,110 @@
+import {useNavigation} from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import {IconAvatar} from '../../components/Avatar';
+import {RowGroup} from '../../components/Card';
+import {Field, InlineError} from '../../components/forms/Field';
+import {Icon} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {OptionRow} from '../../components/sheets/OptionSheet';
+import {Touchable} from '../../components/Touchable';
+import {ROLE_LABELS} from '../../constants/labels';
+import {ASSIGNABLE_ROLES} from '../../domain/team';
+import type {AssignableRole} from '../../domain/team';
+import type {EventDetails} from '../../types/entities';
+
+const ROLE_OPTIONS = {
+  manager: {icon: ClipboardList, detail: 'Runs lists, guests and stats'},
+  door: {icon: ScanLine, detail: 'Scans, checks in, quick adds'},
+  promoter: {icon: Megaphone, detail: 'Fills their own lists only'},
+};
+
+interface ControlProps<Value> {
+  value: Value;
+  error?: string;
+  onChange(value: Value): void;
+}
+
+export function RoleField({value, onChange}: ControlProps<AssignableRole>) {
+  return (
+    <Field label="Role">
+      <RowGroup>
+        {ASSIGNABLE_ROLES.map(role => (
+          <OptionRow
+            key={role}
+            option={{
+              value: role,
+              label: ROLE_LABELS[role],
+              detail: ROLE_OPTIONS[role].detail,
+              leading: (
+                <IconAvatar
+                  icon={ROLE_OPTIONS[role].icon}
+                  tone={role === value ? 'primary' : 'neutral'}
+                />
+              ),
+            }}
+            isSelected={role === value}
+            onPress={() => onChange(role)}
+          />
+        ))}
+      </RowGroup>
+    </Field>
+  );
+}
+
+/** The error precedes the rows, where it stays in view however many lists there are. */
+export function AssignedListsField({
+  details,
+  value: listIds,
+  error,
+  onChange,
+}: ControlProps<string[]> & {details: EventDetails}) {
+  const navigation = useNavigation();
+  return (
+    <Field label="Their lists">
+      <InlineError message={error} />
+      <RowGroup>
+        {details.lists.map(({id, name}) => {
+          const isAssigned = listIds.includes(id);
+          return (
+            <Touchable
+              key={id}
+              role="checkbox"
+              aria-checked={isAssigned}
+              onPress={() =>
+                onChange(
+                  isAssigned
+                    ? listIds.filter(listId => listId !== id)
+                    : [...listIds, id],
+                )
+              }>
+              <ListRow
+                title={name}
+                leading={
+                  <Icon
+                    icon={isAssigned ? SquareCheck : Square}
+                    color={isAssigned ? 'primaryText' : 'textSecondary'}
+                    size={24}
+                  />
+                }
+              />
+            </Touchable>
+          );
+        })}
+        <ListRow
+          title="New list"
+          titleColor="primaryText"
+          leading={<Icon icon={Plus} color="primaryText" size={24} />}
+          hasChevron={false}
+          onPress={() =>
+            navigation.navigate('ListForm', {eventId: details.event.id})
+          }
+        />
+      </RowGroup>
+    </Field>
+  );
+}
