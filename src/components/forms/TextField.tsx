@@ -18,6 +18,8 @@ export interface TextFieldProps
   trailing?: ReactNode;
   /** Makes the enclosing `Sheet` rise above the keyboard. */
   isInSheet?: boolean;
+  /** A `multiline` field with a height scrolls instead of growing. */
+  height?: number;
   /** Starts a `multiline` field at the height of one line. */
   isCompact?: boolean;
 }
@@ -31,6 +33,7 @@ export function TextField({
   icon,
   trailing,
   isInSheet,
+  height,
   isCompact,
   ...inputProps
 }: TextFieldProps) {
@@ -57,7 +60,7 @@ export function TextField({
             styles.input,
             inputProps.multiline && styles.multiline,
             isCompact && styles.compact,
-            {color: colors.text},
+            {color: colors.text, height},
           ]}
         />
         {trailing}
