@@ -69,10 +69,9 @@ test.each([
   expectGuest(line, {plus_ones: 1, note}),
 );
 
-test('a phone number beside an address is kept in the note', () => {
+test('a second contact stays out of the note, which door staff can read', () => {
   expectGuest('Sam Lee sam@example.com +1 202 555 0142', {
     contact: 'sam@example.com',
-    note: '+1 202 555 0142',
   });
 });
 

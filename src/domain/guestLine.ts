@@ -71,10 +71,6 @@ function extractDetails(text: string) {
     .split(DELIMITER)
     .map(segment => segment.replace(SEGMENT_PADDING, ''))
     .filter(Boolean);
-  // A guest has one contact, so a phone number beside an address is a remark.
-  if (email && phoneNumber && segments.length > 0) {
-    segments.push(phoneNumber);
-  }
   return {
     contact: email?.[1] ?? phoneNumber ?? '',
     plus_ones: plusOnes === 'one' ? 1 : Number(plusOnes ?? 0),
