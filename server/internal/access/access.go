@@ -46,6 +46,11 @@ var rolesByPermission = map[Permission][]openapi.Role{
 	DeleteEvent:    {openapi.RoleOwner},
 }
 
+// GetAllowedRoles returns the roles that have permission.
+func GetAllowedRoles(permission Permission) []openapi.Role {
+	return rolesByPermission[permission]
+}
+
 // CheckPermission returns a forbidden error unless role has permission.
 func CheckPermission(role openapi.Role, permission Permission) error {
 	if !slices.Contains(rolesByPermission[permission], role) {

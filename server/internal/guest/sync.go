@@ -15,6 +15,12 @@ import (
 	"ropeline/server/internal/openapi"
 )
 
+// batchOperation is an element of the array that the SQL function sync_operations reads.
+type batchOperation struct {
+	operation
+	AllowedRoles []openapi.Role `json:"allowed_roles"`
+}
+
 // batchOutcome is the result of the SQL function sync_operations.
 type batchOutcome struct {
 	Revision int64
@@ -29,25 +35,17 @@ type batchOutcome struct {
 // SyncOperations applies a batch in order, in one transaction. A failed operation gets an error
 // result and does not affect the others.
 func (s Service) SyncOperations(ctx context.Context, actor access.Actor, request openapi.SyncRequest) (openapi.SyncReply, error) {
-	role, err := s.DB.AuthorizeRequest(ctx, database.EventRequest{Actor: actor, EventID: request.EventID, Permission: access.ViewEvent})
-	if err != nil {
-		return openapi.SyncReply{}, err
-	}
-
 	results := make([]openapi.OperationResult, len(request.Operations))
-	batch := make([]operation, 0, len(request.Operations))
+	batch := make([]batchOperation, 0, len(request.Operations))
 	var resultIndexes []int
 	for index, encoded := range request.Operations {
 		decoded, err := decodeOperation(encoded)
-		if err == nil {
-			err = access.CheckPermission(role, permissionsByKind[decoded.Kind])
-		}
 		if err != nil {
 			results[index] = buildFailureResult(ctx, readOperationID(encoded), err)
 			continue
 		}
 		results[index] = openapi.OperationResult{OpID: decoded.OpID, Status: http.StatusOK}
-		batch = append(batch, decoded)
+		batch = append(batch, batchOperation{decoded, access.GetAllowedRoles(permissionsByKind[decoded.Kind])})
 		resultIndexes = append(resultIndexes, index)
 	}
 
@@ -62,7 +60,7 @@ func (s Service) SyncOperations(ctx context.Context, actor access.Actor, request
 	return openapi.SyncReply{Revision: outcome.Revision, Results: results}, nil
 }
 
-func (s Service) applyBatch(ctx context.Context, actor access.Actor, eventID uuid.UUID, batch []operation) (batchOutcome, error) {
+func (s Service) applyBatch(ctx context.Context, actor access.Actor, eventID uuid.UUID, batch []batchOperation) (batchOutcome, error) {
 	encodedBatch, err := json.Marshal(batch)
 	if err != nil {
 		return batchOutcome{}, err
