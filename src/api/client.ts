@@ -63,7 +63,7 @@ function convertAxiosError({
     return new ApiError('network_error', `No response: axios code ${code}`);
   }
   const detail = response.data?.error;
-  if (!detail?.code) {
+  if (typeof detail?.code !== 'string') {
     return new ApiError(
       'invalid_response',
       `Response with status ${response.status} has no error object`,

@@ -1,10 +1,23 @@
+import * as v from 'valibot';
 import type {FailureCode} from '../api/apiError';
 import type {KeyValueStorage} from '../services/storage';
-import type {Operation} from '../types/entities';
+import type {NewGuest, Operation} from '../types/entities';
 import {getOutboxPrefix} from './keys';
 import {listKeys} from './values';
 
 const ENTRIES_PER_CHUNK = 100;
+
+/** Covers what the engine reads without a check. The server validates the rows. */
+const CHUNK_SCHEMA = v.array(
+  v.object({
+    sequence: v.number(),
+    eventId: v.string(),
+    guestId: v.string(),
+    operation: v.object({op_id: v.string(), row: v.object({id: v.string()})}),
+    labels: v.object({guestName: v.string(), timeZone: v.string()}),
+    delivery: v.object({status: v.string()}),
+  }),
+);
 
 /** What a sync problem shows, kept here because the event may be gone by then. */
 export interface OutboxLabels {
@@ -27,6 +40,8 @@ export interface OutboxEntry {
   changeId: string;
   operation: Operation;
   labels: OutboxLabels;
+  /** Set on a check-in, so that it still counts if the guest's row is deleted. */
+  party?: Pick<NewGuest, 'list_id' | 'tier_id' | 'plus_ones'>;
   delivery: DeliveryState;
 }
 
@@ -38,6 +53,8 @@ interface Chunk {
 /** Stores entries in chunks, so that a write's size does not grow with the outbox. */
 export class OutboxStore {
   private readonly chunksByEntry = new Map<OutboxEntry, Chunk>();
+  private readonly loadedKeys = new Set<string>();
+  private readonly unreadableKeys = new Set<string>();
   private changedChunks = new Set<Chunk>();
   private lastChunk: Chunk | null = null;
 
@@ -46,28 +63,30 @@ export class OutboxStore {
     private readonly userId: string,
   ) {}
 
-  /** An unreadable chunk stays in storage: new chunks never reuse its key. */
+  /**
+   * Returns the entries that no earlier call returned. An unreadable chunk stays
+   * in storage, and the next call tries it again. Calls must not overlap.
+   */
   async loadEntries(
     onUnreadableChunk: (error: unknown) => void,
   ): Promise<OutboxEntry[]> {
-    for (const key of await listKeys(
-      this.storage,
-      getOutboxPrefix(this.userId),
-    )) {
+    const keys = await listKeys(this.storage, getOutboxPrefix(this.userId));
+    const entries: OutboxEntry[] = [];
+    for (const key of keys.filter(listed => !this.loadedKeys.has(listed))) {
       try {
-        const values = await this.storage.getMany([key]);
-        const chunk: Chunk = {
-          key,
-          entries: new Set(JSON.parse(values[key] ?? '[]')),
-        };
-        chunk.entries.forEach(entry => this.chunksByEntry.set(entry, chunk));
+        const chunkEntries = await this.readChunk(key);
+        this.registerChunk(key, chunkEntries);
+        entries.push(...chunkEntries);
       } catch (error) {
+        this.unreadableKeys.add(key);
         onUnreadableChunk(error);
       }
     }
-    return [...this.chunksByEntry.keys()].sort(
-      (first, second) => first.sequence - second.sequence,
-    );
+    return entries;
+  }
+
+  discardUnreadableChunks() {
+    this.unreadableKeys.forEach(key => this.registerChunk(key, []));
   }
 
   putEntry(entry: OutboxEntry) {
@@ -112,12 +131,29 @@ export class OutboxStore {
     }
   }
 
+  private async readChunk(key: string): Promise<OutboxEntry[]> {
+    const values = await this.storage.getMany([key]);
+    const entries: OutboxEntry[] = JSON.parse(values[key] ?? '[]');
+    v.assert(CHUNK_SCHEMA, entries);
+    return entries;
+  }
+
+  /** The next write removes the key of a chunk that is still empty. */
+  private registerChunk(key: string, entries: OutboxEntry[]) {
+    const chunk: Chunk = {key, entries: new Set(entries)};
+    entries.forEach(entry => this.chunksByEntry.set(entry, chunk));
+    this.loadedKeys.add(key);
+    this.unreadableKeys.delete(key);
+    if (entries.length === 0) {
+      this.changedChunks.add(chunk);
+    }
+    return chunk;
+  }
+
   private allocateChunk(entry: OutboxEntry) {
     if (!this.lastChunk || this.lastChunk.entries.size >= ENTRIES_PER_CHUNK) {
-      this.lastChunk = {
-        key: getOutboxPrefix(this.userId) + entry.operation.op_id,
-        entries: new Set(),
-      };
+      const key = getOutboxPrefix(this.userId) + entry.operation.op_id;
+      this.lastChunk = this.registerChunk(key, []);
     }
     return this.lastChunk;
   }

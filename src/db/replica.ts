@@ -4,9 +4,16 @@ import type {EventDetails, Guest, Schemas} from '../types/entities';
 /** A typical shard has 100 to 150 kB; Android limits a value to about 2 MB. */
 const GUESTS_PER_SHARD = 200;
 const SHARDS_PER_READ = 25;
+/** The server purges tombstones after 30 days; an older replica may have missed some. */
+const MAX_AGE_MS = 29 * 24 * 60 * 60 * 1_000;
 
 export interface ReplicaHeader {
   cursor: number;
+  /**
+   * The cursor of the last final page. Between pages, a row that changed both
+   * before and after `cursor` has not arrived yet.
+   */
+  confirmedRevision: number;
   syncEpoch: string;
   /** The last page of the first download has arrived. */
   isComplete: boolean;
@@ -74,6 +81,16 @@ export class Replica {
 
   getGuestIds(): Iterable<string> {
     return this.shardIndexesById.keys();
+  }
+
+  /** Whether `page` shows that the event must be downloaded again. */
+  isObsolete(page: Schemas['Changes']) {
+    const {syncEpoch, cursor, syncedAt} = this.header;
+    return (
+      page.sync_epoch !== syncEpoch ||
+      page.cursor < cursor ||
+      Date.parse(page.server_time) - syncedAt > MAX_AGE_MS
+    );
   }
 
   applyPage(page: Schemas['Changes']) {
@@ -166,6 +183,9 @@ function buildHeader(
   }
   return {
     cursor: page.cursor,
+    confirmedRevision: page.has_more
+      ? (previous?.confirmedRevision ?? 0)
+      : page.cursor,
     syncEpoch: page.sync_epoch,
     isComplete: previous?.isComplete || !page.has_more,
     syncedAt:

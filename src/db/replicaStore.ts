@@ -1,3 +1,4 @@
+import {isReadAccessReduced} from '../domain/readAccess';
 import type {KeyValueStorage} from '../services/storage';
 import type {Schemas} from '../types/entities';
 import {generateId} from '../utils/generateId';
@@ -7,7 +8,8 @@ import {listKeys, listSegments, removeKeys} from './values';
 
 /**
  * Holds one event's replica. While the event is downloaded again, the old
- * replica stays in use, and the new one replaces it after its last page.
+ * replica stays in use, and the new one replaces it after its last page. If the
+ * member may no longer read all of it, the first page replaces it.
  */
 export class ReplicaStore {
   /** The replica that screens show. */
@@ -46,6 +48,7 @@ export class ReplicaStore {
     this.target = replicas[0] ?? null;
     this.current =
       replicas.find(replica => replica.header.isComplete) ?? this.target;
+    this.replaceCurrentIfDue();
     this.hasObsoleteKeys = generations.length > (this.current ? 1 : 0);
   }
 
@@ -58,12 +61,15 @@ export class ReplicaStore {
         page,
       );
     }
-    const canReplaceCurrent =
-      this.target.header.isComplete || !this.current?.header.isComplete;
-    if (this.current !== this.target && canReplaceCurrent) {
-      this.hasObsoleteKeys ||= this.current !== null;
-      this.current = this.target;
-    }
+    this.replaceCurrentIfDue();
+  }
+
+  /** Whether the current replica holds something that `membership` may not read. */
+  exceedsAccess(membership: Schemas['Membership']) {
+    return (
+      this.current !== null &&
+      isReadAccessReduced(this.current.header.details.membership, membership)
+    );
   }
 
   restartDownload() {
@@ -79,22 +85,42 @@ export class ReplicaStore {
   /** Calls must not overlap. */
   async writeChanges() {
     const retainedReplicas = [this.current, this.target];
-    await this.target?.writeChanges(this.storage);
-    if (this.hasObsoleteKeys) {
-      const keys = await listKeys(this.storage, this.keyPrefix);
-      await this.storage.removeMany(
-        keys.filter(
-          key =>
-            !retainedReplicas.some(
-              replica => replica && key.startsWith(replica.keyPrefix),
-            ),
-        ),
-      );
-      // A replica that was replaced or discarded during this call still has keys.
-      this.hasObsoleteKeys = retainedReplicas.some(
-        replica => replica !== this.current,
-      );
+    try {
+      await this.target?.writeChanges(this.storage);
+    } finally {
+      // Also after a failure: on a full disk, the old replica occupies the space that the new one needs.
+      if (this.hasObsoleteKeys) {
+        await this.removeObsoleteKeys(retainedReplicas);
+      }
     }
+  }
+
+  private replaceCurrentIfDue() {
+    const {current, target} = this;
+    if (!target || target === current) {
+      return;
+    }
+    if (
+      target.header.isComplete ||
+      !current?.header.isComplete ||
+      this.exceedsAccess(target.header.details.membership)
+    ) {
+      this.hasObsoleteKeys ||= current !== null;
+      this.current = target;
+    }
+  }
+
+  private async removeObsoleteKeys(retainedReplicas: (Replica | null)[]) {
+    const isRetained = (key: string) =>
+      retainedReplicas.some(
+        replica => replica && key.startsWith(replica.keyPrefix),
+      );
+    const keys = await listKeys(this.storage, this.keyPrefix);
+    await this.storage.removeMany(keys.filter(key => !isRetained(key)));
+    // A replica that was replaced or discarded during this write still has keys.
+    this.hasObsoleteKeys = retainedReplicas.some(
+      replica => replica !== this.current,
+    );
   }
 }
 

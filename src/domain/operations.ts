@@ -14,7 +14,7 @@ export function applyOperations(
   let guest = confirmedGuest;
   for (const operation of operations) {
     if (operation.kind === 'guests.create') {
-      guest ??= buildGuest(operation, userId);
+      guest ??= buildGuest(operation.row, operation.created_at, userId);
     } else if (guest) {
       guest = deriveArrival(applyChange(guest, operation, userId));
     }
@@ -57,8 +57,10 @@ function applyChange(
   }
 }
 
-function buildGuest(
-  {row, created_at}: Schemas['GuestCreateOperation'],
+/** A guest with the server's defaults, and without the codes that it assigns. */
+export function buildGuest(
+  row: Schemas['GuestCreateRow'],
+  createdAt: string,
   userId: string,
 ): Guest {
   return {
@@ -75,7 +77,7 @@ function buildGuest(
     arrived_count: 0,
     check_ins: [],
     added_by: userId,
-    updated_at: created_at,
+    updated_at: createdAt,
     deleted_at: null,
   };
 }

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {getClockKey} from '../db/keys';
 import {readCachedValue, writeValue} from '../db/values';
 import type {FailureMonitor, StorageWriter} from './failureMonitor';
@@ -6,9 +7,15 @@ import type {SyncEngineOptions} from './types';
 /** The server replaces a timestamp that is further ahead than this. */
 const SERVER_TOLERANCE_MS = 60_000;
 
+const STATE_SCHEMA = v.object({
+  offsetMs: v.number(),
+  lastTimestamp: v.number(),
+});
+
 /** The device clock, corrected by its last known offset to the server. */
 export class ServerClock {
   private state = {offsetMs: 0, lastTimestamp: 0};
+  private lastServerTime = 0;
   private readonly saveState: StorageWriter;
   readonly getDeviceTime: () => number;
 
@@ -24,12 +31,22 @@ export class ServerClock {
 
   async loadState() {
     const {storage, userId} = this.options;
-    this.state =
-      (await readCachedValue(storage, getClockKey(userId))) ?? this.state;
+    const state = await readCachedValue(storage, getClockKey(userId));
+    if (v.is(STATE_SCHEMA, state)) {
+      this.state = state;
+    }
   }
 
   getCurrentTime() {
-    return this.getDeviceTime() + this.state.offsetMs;
+    return Math.max(
+      this.getDeviceTime() + this.state.offsetMs,
+      this.lastServerTime,
+    );
+  }
+
+  /** A device clock that is set back while offline cannot move the time before `serverTime`. */
+  recordServerTime(serverTime: number) {
+    this.lastServerTime = Math.max(this.lastServerTime, serverTime);
   }
 
   /** Each timestamp is at least 1 ms after the previous one. */
@@ -50,20 +67,16 @@ export class ServerClock {
   correctOffset(serverTime: number, requestedAt: number) {
     const minOffsetMs = serverTime - this.getDeviceTime();
     const maxOffsetMs = serverTime - requestedAt;
-    if (
-      this.state.offsetMs >= minOffsetMs &&
-      this.state.offsetMs <= maxOffsetMs
-    ) {
-      return;
+    const {offsetMs, lastTimestamp} = this.state;
+    this.lastServerTime = serverTime;
+    if (offsetMs < minOffsetMs || offsetMs > maxOffsetMs) {
+      this.state.offsetMs = Math.round((minOffsetMs + maxOffsetMs) / 2);
+      this.saveState();
     }
-    this.state.offsetMs = Math.round((minOffsetMs + maxOffsetMs) / 2);
     // Otherwise a clock that was once set ahead would keep every later timestamp ahead.
-    if (
-      this.state.lastTimestamp >
-      this.getCurrentTime() + SERVER_TOLERANCE_MS
-    ) {
+    if (lastTimestamp > this.getCurrentTime() + SERVER_TOLERANCE_MS) {
       this.state.lastTimestamp = this.getCurrentTime();
+      this.saveState();
     }
-    this.saveState();
   }
 }

@@ -13,13 +13,13 @@ export function createGuestCommands(
   clock: ServerClock,
   findView: (eventId: string) => EventView | undefined,
 ): GuestCommands {
-  function createHeader() {
-    return {op_id: generateId(), created_at: clock.createTimestamp()};
+  function createHeader(createdAt = clock.createTimestamp()) {
+    return {op_id: generateId(), created_at: createdAt};
   }
 
-  function buildCreate(guest: NewGuest): Operation {
+  function buildCreate(guest: NewGuest, createdAt?: string): Operation {
     return {
-      ...createHeader(),
+      ...createHeader(createdAt),
       kind: 'guests.create',
       row: {...guest, id: generateId()},
     };
@@ -60,6 +60,11 @@ export function createGuestCommands(
       listName:
         (view && guest && findList(view.details, guest.list_id)?.name) ?? '',
     };
+    const party = guest && {
+      list_id: guest.list_id,
+      tier_id: guest.tier_id,
+      plus_ones: guest.plus_ones,
+    };
     const changeId = operations[0].op_id;
     return operations.map(operation => ({
       eventId,
@@ -67,13 +72,16 @@ export function createGuestCommands(
       changeId,
       operation,
       labels,
+      party: operation.kind === 'check_ins.create' ? party : undefined,
     }));
   }
 
   return {
     addGuests(eventId, guests) {
+      // At 1 ms per guest, a long list would push later timestamps into the future.
+      const createdAt = clock.createTimestamp();
       const entries = guests.flatMap(guest => {
-        const create = buildCreate(guest);
+        const create = buildCreate(guest, createdAt);
         return buildEntries(eventId, create.row.id, [create], guest);
       });
       outbox.appendEntries(entries);

@@ -6,13 +6,18 @@ import type {EventCollection} from './eventCollection';
 import type {Sender} from './sender';
 
 export interface ConnectionCallbacks {
+  /** Resolves once the stored state is in memory. No pull starts before that. */
+  loadStoredState(): Promise<void>;
   onMessage(message: ServerMessage): void;
   onRefresh(): void;
+  onPollTimer(): void;
 }
 
 /** Decides when to pull and to resend, from connectivity, the socket and a timer. */
 export class Connection {
   isOnline = true;
+  private isStopped = false;
+  private abortController = new AbortController();
   private readonly socket: ServerSocket;
   private msSinceRefresh = 0;
   private pollTimer?: ReturnType<typeof setInterval>;
@@ -26,34 +31,42 @@ export class Connection {
   ) {
     this.socket = new ServerSocket({
       ...context,
-      onConnect: () => this.resynchronize(),
+      onConnect: () => this.refreshAll(),
       // If the session has ended, this request's 401 signs the user out.
       onDisconnect: () => events.refreshList(),
       onMessage: message => this.handleMessage(message),
     });
   }
 
-  start() {
+  get signal() {
+    return this.abortController.signal;
+  }
+
+  async start() {
     const {connectivity, timing} = this.context;
     this.unsubscribeFromConnectivity = connectivity.subscribe(isOnline =>
       this.handleConnectivity(isOnline),
     );
-    this.pollTimer = setInterval(
-      () => this.handlePollTimer(),
-      timing.pollIntervalMs,
-    );
-    this.resynchronize();
+    await this.resynchronize();
+    if (!this.isStopped) {
+      this.pollTimer = setInterval(
+        () => this.handlePollTimer(),
+        timing.pollIntervalMs,
+      );
+    }
   }
 
   stop() {
+    this.isStopped = true;
     this.unsubscribeFromConnectivity?.();
     clearInterval(this.pollTimer);
-    this.socket.disconnect();
+    this.closeConnections();
   }
 
   /** Sends and pulls everything after a period in which notices may have been missed. */
-  resynchronize() {
-    if (this.context.signal.aborted) {
+  async resynchronize() {
+    await this.callbacks.loadStoredState();
+    if (this.isStopped) {
       return;
     }
     if (this.isOnline) {
@@ -64,16 +77,27 @@ export class Connection {
     this.context.publishState();
   }
 
+  /** A request on a lost network would otherwise delay its successor until it times out. */
+  private closeConnections() {
+    this.abortController.abort();
+    this.socket.disconnect();
+  }
+
   private handleConnectivity(isOnline: boolean) {
-    if (isOnline !== this.isOnline) {
-      this.isOnline = isOnline;
-      this.socket.disconnect();
-      this.resynchronize();
+    if (isOnline === this.isOnline) {
+      return;
     }
+    this.isOnline = isOnline;
+    if (isOnline) {
+      this.abortController = new AbortController();
+    } else {
+      this.closeConnections();
+    }
+    this.resynchronize();
   }
 
   private handlePollTimer() {
-    const {timing, monitor} = this.context;
+    const {timing} = this.context;
     this.msSinceRefresh += timing.pollIntervalMs;
     const isRefreshDue =
       !this.socket.isConnected ||
@@ -83,13 +107,12 @@ export class Connection {
       this.socket.connect();
       this.refreshAll();
     }
-    monitor.retryFailedWrites();
-    this.context.publishState();
+    this.callbacks.onPollTimer();
   }
 
   private handleMessage(message: ServerMessage) {
     if (message.type === 'event_changed') {
-      this.events.pullEvent(message.event_id);
+      this.events.handleEventChange(message.event_id);
     } else if (message.type === 'memberships_changed') {
       this.refreshAll();
     }
@@ -97,15 +120,10 @@ export class Connection {
   }
 
   private async refreshAll() {
-    const hadFailure = this.events.hasFailure;
     this.msSinceRefresh = 0;
     await this.events.refreshAll();
-    if (this.events.hasFailure) {
-      return;
+    if (!this.events.hasFailure) {
+      this.callbacks.onRefresh();
     }
-    if (hadFailure) {
-      this.sender.resumeSending();
-    }
-    this.callbacks.onRefresh();
   }
 }

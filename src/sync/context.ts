@@ -8,9 +8,11 @@ export interface SyncContext extends SyncEngineOptions {
   timing: SyncTiming;
   clock: ServerClock;
   monitor: FailureMonitor;
-  /** Aborted when the engine stops. */
-  signal: AbortSignal;
+  /** The signal for a new request. Going offline or stopping aborts it. */
+  getSignal(): AbortSignal;
   isOnline(): boolean;
+  /** Called when a read request succeeds after its previous attempt failed. */
+  onRecovery(): void;
   /** Copies the state of every part to the store. */
   publishState(): void;
 }

@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {getUserPrefix} from '../db/keys';
+import type {OutboxEntry} from '../db/outboxStore';
 import {removeKeys} from '../db/values';
 import type {ServerMessage} from '../types/entities';
 import {createEmitter} from '../utils/emitter';
@@ -19,7 +20,6 @@ import type {SyncEngine, SyncEngineOptions} from './types';
 /** Connects the parts of the sync engine. An engine starts and stops once. */
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const store = createStore(() => INITIAL_STATE);
-  const abortController = new AbortController();
   const messages = createEmitter<ServerMessage>();
   const refreshes = createEmitter();
   const monitor = new FailureMonitor(options.crashReporter, publishState);
@@ -29,14 +29,18 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     timing: {...DEFAULT_TIMING, ...options.timing},
     clock,
     monitor,
-    signal: abortController.signal,
+    getSignal: () => connection.signal,
     isOnline: () => connection.isOnline,
+    onRecovery: () => sender.resumeSending(),
     publishState,
   };
 
-  let outboxSummary = summarizeOutbox([]);
+  let outboxSummary = summarizeOutbox([], false);
   const outbox = new Outbox(context, changedEntries => {
-    outboxSummary = summarizeOutbox(outbox.entries);
+    outboxSummary = summarizeOutbox(
+      outbox.entries,
+      outbox.hasUnreadableEntries,
+    );
     events.updateProjections(changedEntries);
     publishState();
     sender.sendPending();
@@ -47,8 +51,16 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     onReply: eventId => events.pullEvent(eventId),
   });
   const connection: Connection = new Connection(context, events, sender, {
+    loadStoredState,
     onMessage: messages.emit,
     onRefresh: refreshes.emit,
+    onPollTimer() {
+      monitor.retryFailedWrites();
+      if (outbox.hasUnreadableEntries) {
+        outbox.loadEntries();
+      }
+      publishState();
+    },
   });
 
   function publishState() {
@@ -68,14 +80,23 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   }
 
   async function stop() {
-    abortController.abort();
     connection.stop();
     sender.cancelBackoff();
-    await monitor.waitForWrites();
+    await monitor.closeWriters();
   }
 
   function getProblemEntries(problemId: string) {
     return outboxSummary.entriesByProblemId.get(problemId) ?? [];
+  }
+
+  function getAllProblemEntries() {
+    return [...outboxSummary.entriesByProblemId.values()].flat();
+  }
+
+  function retryEntries(entries: readonly OutboxEntry[]) {
+    sender.cancelBackoff();
+    outbox.resetDeliveries(entries);
+    sender.sendPending();
   }
 
   return {
@@ -83,19 +104,13 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       selectEventView(store.getState(), eventId),
     ),
     store,
-    async start() {
-      await loadStoredState();
-      if (!context.signal.aborted) {
-        connection.start();
-      }
-    },
+    start: () => connection.start(),
     stop,
     async eraseUserData() {
       await stop();
       await removeKeys(options.storage, getUserPrefix(options.userId));
     },
-    handleForeground: () =>
-      loadStoredState().then(() => connection.resynchronize()),
+    handleForeground: () => connection.resynchronize(),
     async openEvent(eventId) {
       await loadStoredState();
       if (!events.syncsByEventId.has(eventId)) {
@@ -105,12 +120,12 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     refreshEvent: eventId =>
       loadStoredState().then(() => events.pullEvent(eventId)),
     refreshEventList: () => loadStoredState().then(events.refreshList),
-    retryProblem(problemId) {
-      sender.cancelBackoff();
-      outbox.resetDeliveries(getProblemEntries(problemId));
-    },
+    retryProblem: problemId => retryEntries(getProblemEntries(problemId)),
+    retryAllProblems: () => retryEntries(getAllProblemEntries()),
     discardProblem: problemId =>
       outbox.removeEntries(getProblemEntries(problemId)),
+    discardAllProblems: () => outbox.removeEntries(getAllProblemEntries()),
+    discardUnreadableChanges: () => outbox.discardUnreadableEntries(),
     getCurrentTime: () => clock.getCurrentTime(),
     onServerMessage: messages.subscribe,
     onRefresh: refreshes.subscribe,

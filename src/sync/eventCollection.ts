@@ -61,9 +61,19 @@ export class EventCollection {
       storage,
       getEventListKey(userId),
     );
-    if (Array.isArray(summaries)) {
+    if (
+      Array.isArray(summaries) &&
+      summaries.every(summary => summary?.event)
+    ) {
       this.setSummaries(summaries);
     }
+    // An accepted entry leaves the outbox only after a pull, also of a past or unlisted event.
+    const acceptedEntries = this.outbox.entries.filter(
+      entry => entry.delivery.status === 'accepted',
+    );
+    new Set(acceptedEntries.map(entry => entry.eventId)).forEach(eventId =>
+      this.pullEvent(eventId),
+    );
   }
 
   getListState(): EventListState {
@@ -87,6 +97,13 @@ export class EventCollection {
       this.saveSummaries();
       this.context.publishState();
     }
+  }
+
+  /** An event that is not in use needs only its summary. */
+  handleEventChange(eventId: string) {
+    return this.syncsByEventId.has(eventId)
+      ? this.pullEvent(eventId)
+      : this.refreshList();
   }
 
   async refreshAll() {
@@ -123,9 +140,12 @@ export class EventCollection {
     try {
       const summaries = await fetchEventSummaries(
         this.context.api,
-        this.context.signal,
+        this.context.getSignal(),
       );
-      this.failureCode = null;
+      if (this.failureCode) {
+        this.failureCode = null;
+        this.context.onRecovery();
+      }
       if (JSON.stringify(summaries) !== JSON.stringify(this.summaries)) {
         this.setSummaries(summaries);
         this.saveSummaries();
@@ -136,15 +156,22 @@ export class EventCollection {
     }
   }
 
-  /** Starts syncing each current or upcoming event, and each one whose access is back. */
+  /**
+   * Starts syncing each current or upcoming event, and each one whose access is
+   * back. A past event syncs if its role changed, which may erase its replica.
+   */
   private setSummaries(summaries: EventSummary[]) {
+    const previousRoles = new Map(
+      this.summaries?.map(({event, role}) => [event.id, role]),
+    );
     this.summaries = summaries;
-    for (const {event} of summaries) {
+    for (const {event, role} of summaries) {
+      const hasNewRole = (previousRoles.get(event.id) ?? role) !== role;
       const sync = this.syncsByEventId.get(event.id);
       const hasEnded =
         Date.parse(event.ends_at) + OVERRUN_MS <
         this.context.clock.getCurrentTime();
-      if (sync ? sync.hasLostAccess : !hasEnded) {
+      if (sync ? sync.hasLostAccess : !hasEnded || hasNewRole) {
         this.pullEvent(event.id);
       }
     }

@@ -7,18 +7,18 @@ import {createCoalescedTask} from '../utils/coalescedTask';
 import type {SyncContext} from './context';
 import type {StorageWriter} from './failureMonitor';
 import type {Outbox} from './outbox';
-import {isConfirmedByCursor, Projection} from './projection';
+import {isEntryConfirmed, Projection} from './projection';
 import type {EventState} from './types';
 
 const MAX_PAGE_SIZE = 2_000;
 const MIN_PAGE_SIZE = 125;
-/** The server purges tombstones after 30 days; an older replica may have missed some. */
-const MAX_REPLICA_AGE_MS = 29 * 24 * 60 * 60 * 1_000;
 
 /** Pulls one event's changes into its replica, and projects the outbox onto it. */
 export class EventSync {
   /** The cause of the last pull's failure, or `null` after a success. */
   failureCode: FailureCode | null = null;
+  /** Server time of the last page. Unlike `lastSyncedAt`, it advances during a download. */
+  lastPageAt: number | null = null;
   private readonly replicas: ReplicaStore;
   private readonly saveReplicas: StorageWriter;
   private readonly loading: Promise<void>;
@@ -83,10 +83,18 @@ export class EventSync {
     return this.outbox.entries.filter(entry => entry.eventId === this.eventId);
   }
 
+  private getAcceptedEntries() {
+    return this.getOutboxEntries().filter(
+      entry => entry.delivery.status === 'accepted',
+    );
+  }
+
   private async loadReplicas() {
     const reportError = (error: unknown) =>
       this.context.monitor.reportFailure('replica_read', error);
     await this.replicas.loadReplicas(reportError).catch(reportError);
+    this.lastPageAt = this.lastSyncedAt;
+    this.context.clock.recordServerTime(this.lastSyncedAt ?? 0);
     this.updateProjection([]);
     this.context.publishState();
   }
@@ -94,70 +102,91 @@ export class EventSync {
   /** An entry leaves the outbox only after a replica that includes it is stored. */
   private async writeReplicas() {
     const {current, target} = this.replicas;
-    const storedCursor =
-      current && current === target ? current.header.cursor : 0;
+    const storedRevision =
+      current && current === target ? current.header.confirmedRevision : 0;
     await this.replicas.writeChanges();
-    const cursor = this.hasLostAccess ? Infinity : storedCursor;
+    const revision = this.hasLostAccess ? Infinity : storedRevision;
     this.outbox.removeEntries(
       this.getOutboxEntries().filter(entry =>
-        isConfirmedByCursor(entry, cursor),
+        isEntryConfirmed(entry, revision),
       ),
     );
   }
 
   private async pullAllPages() {
-    const acceptedEntries = this.getOutboxEntries().filter(
-      entry => entry.delivery.status === 'accepted',
-    );
+    const acceptedEntries = this.getAcceptedEntries();
     let page: Schemas['Changes'];
     do {
       page = await this.fetchNextPage();
-      if (this.isReplicaObsolete(page)) {
-        this.replicas.restartDownload();
-        page = await this.fetchNextPage();
+      if (this.replicas.target?.isObsolete(page)) {
+        page = await this.restartDownload(page.event_details?.membership);
       }
-      this.failureCode = null;
-      this.replicas.applyPage(page);
-      this.updateProjection(page.guests.map(guest => guest.id));
-      this.context.publishState();
-      this.saveReplicas();
+      this.applyPage(page);
     } while (page.has_more);
 
     // A server that is behind its own earlier reply was restored from a backup.
     const {cursor} = page;
     this.outbox.resetDeliveries(
-      acceptedEntries.filter(entry => !isConfirmedByCursor(entry, cursor)),
+      acceptedEntries.filter(
+        ({delivery}) =>
+          delivery.status === 'accepted' && delivery.revision > cursor,
+      ),
     );
   }
 
+  /** Returns the first page of a new download. `membership` is set if it may have changed. */
+  private async restartDownload(membership: Schemas['Membership'] | undefined) {
+    this.replicas.restartDownload();
+    // A restored database may lack these operations, and a replay changes nothing.
+    this.outbox.resetDeliveries(this.getAcceptedEntries());
+    try {
+      return await this.fetchNextPage();
+    } catch (error) {
+      if (membership && this.replicas.exceedsAccess(membership)) {
+        this.eraseReplicas();
+      }
+      throw error;
+    }
+  }
+
+  private applyPage(page: Schemas['Changes']) {
+    if (this.failureCode) {
+      this.failureCode = null;
+      this.context.onRecovery();
+    }
+    this.lastPageAt = Date.parse(page.server_time);
+    this.replicas.applyPage(page);
+    this.updateProjection([
+      ...page.guests.map(guest => guest.id),
+      ...this.getAcceptedEntries().map(entry => entry.guestId),
+    ]);
+    this.context.publishState();
+    this.saveReplicas();
+  }
+
+  private eraseReplicas() {
+    this.replicas.discardReplicas();
+    this.updateProjection([]);
+    this.saveReplicas();
+  }
+
   private async fetchNextPage() {
-    const {api, clock, signal} = this.context;
+    const {api, clock, getSignal} = this.context;
     const params = {
       since: this.replicas.target?.header.cursor ?? 0,
       limit: this.pageSize,
     };
     const requestedAt = clock.getDeviceTime();
-    const page = await fetchChanges(api, this.eventId, params, signal);
+    const page = await fetchChanges(api, this.eventId, params, getSignal());
     clock.correctOffset(Date.parse(page.server_time), requestedAt);
     this.pageSize = Math.min(this.pageSize * 2, MAX_PAGE_SIZE);
     return page;
   }
 
-  private isReplicaObsolete(page: Schemas['Changes']) {
-    const header = this.replicas.target?.header;
-    return (
-      header !== undefined &&
-      (page.sync_epoch !== header.syncEpoch ||
-        Date.parse(page.server_time) - header.syncedAt > MAX_REPLICA_AGE_MS)
-    );
-  }
-
   private handlePullFailure(error: unknown) {
     this.failureCode = getFailureCode(error);
     if (this.hasLostAccess) {
-      this.replicas.discardReplicas();
-      this.updateProjection([]);
-      this.saveReplicas();
+      this.eraseReplicas();
     } else {
       // On a slow connection, a full page may never arrive within the timeout.
       this.pageSize = Math.max(this.pageSize / 4, MIN_PAGE_SIZE);

@@ -1,15 +1,16 @@
-import {ApiError} from '../api/apiError';
+import {ApiError, getFailureCode} from '../api/apiError';
 import type {CrashReporter} from '../services/crashReporter';
 import {createCoalescedTask} from '../utils/coalescedTask';
 
-/** Resolves to whether the write succeeded. */
-export type StorageWriter = () => Promise<boolean>;
+/** Starts a write in the background. */
+export type StorageWriter = () => void;
 
-/** Tracks failed storage access, and reports failures that are not plain outages. */
+/** Tracks writes to storage, and reports failures that are not plain outages. */
 export class FailureMonitor {
   private readonly failedWriters = new Set<StorageWriter>();
-  private readonly pendingWrites = new Set<Promise<boolean>>();
-  private hasUnreadableOutbox = false;
+  private readonly pendingWrites = new Set<Promise<void>>();
+  private readonly reportedFailureKeys = new Set<string>();
+  private isClosed = false;
 
   constructor(
     private readonly crashReporter: CrashReporter,
@@ -17,27 +18,25 @@ export class FailureMonitor {
   ) {}
 
   get hasStorageFailure() {
-    return this.failedWriters.size > 0 || this.hasUnreadableOutbox;
+    return this.failedWriters.size > 0;
   }
 
-  /** The returned function runs `write`, never concurrently, and never rejects. */
+  /** The returned function runs `write`, never concurrently, until `closeWriters`. */
   createWriter(stage: string, write: () => Promise<void>): StorageWriter {
     const requestWrite = createCoalescedTask(async () => {
       try {
         await write();
         this.recordSuccess(writer);
-        return true;
       } catch (error) {
         this.recordFailure(writer, stage, error);
-        return false;
       }
     });
     const writer: StorageWriter = () => {
-      const pendingWrite = requestWrite();
-      this.pendingWrites.add(pendingWrite);
-      return pendingWrite.finally(() =>
-        this.pendingWrites.delete(pendingWrite),
-      );
+      if (!this.isClosed) {
+        const pendingWrite = requestWrite();
+        this.pendingWrites.add(pendingWrite);
+        pendingWrite.then(() => this.pendingWrites.delete(pendingWrite));
+      }
     };
     return writer;
   }
@@ -46,22 +45,21 @@ export class FailureMonitor {
     this.failedWriters.forEach(writer => writer());
   }
 
-  async waitForWrites() {
-    while (this.pendingWrites.size > 0) {
-      await Promise.all(this.pendingWrites);
-    }
+  /** Waits for the requested writes. A later one could recreate erased keys, so it is ignored. */
+  async closeWriters() {
+    this.retryFailedWrites();
+    this.isClosed = true;
+    await Promise.all(this.pendingWrites);
   }
 
-  reportUnreadableOutbox(error: unknown) {
-    this.hasUnreadableOutbox = true;
-    this.reportFailure('outbox_read', error);
-  }
-
+  /** Retries repeat a failure every few seconds, so each stage reports a code once. */
   reportFailure(stage: string, error: unknown) {
     const isExpected =
       error instanceof ApiError &&
       (error.status === null || error.code === 'unauthorized');
-    if (!isExpected) {
+    const failureKey = `${stage} ${getFailureCode(error)}`;
+    if (!isExpected && !this.reportedFailureKeys.has(failureKey)) {
+      this.reportedFailureKeys.add(failureKey);
       this.crashReporter.reportError(error, {sync_stage: stage});
     }
   }
@@ -73,10 +71,8 @@ export class FailureMonitor {
   }
 
   private recordFailure(writer: StorageWriter, stage: string, error: unknown) {
-    if (!this.failedWriters.has(writer)) {
-      this.failedWriters.add(writer);
-      this.reportFailure(stage, error);
-      this.onChange();
-    }
+    this.failedWriters.add(writer);
+    this.reportFailure(stage, error);
+    this.onChange();
   }
 }

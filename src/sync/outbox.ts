@@ -1,9 +1,10 @@
 import {OutboxStore} from '../db/outboxStore';
 import type {DeliveryState, OutboxEntry} from '../db/outboxStore';
+import {createCoalescedTask} from '../utils/coalescedTask';
 import type {SyncContext} from './context';
 import type {StorageWriter} from './failureMonitor';
 
-export const UNSENT: DeliveryState = {status: 'pending', attempts: 0};
+const UNSENT: DeliveryState = {status: 'pending', attempts: 0};
 
 export type NewOutboxEntry = Omit<OutboxEntry, 'sequence' | 'delivery'>;
 
@@ -13,8 +14,29 @@ export type NewOutboxEntry = Omit<OutboxEntry, 'sequence' | 'delivery'>;
  */
 export class Outbox {
   entries: readonly OutboxEntry[] = [];
+  hasUnreadableEntries = false;
   private readonly store: OutboxStore;
   private readonly saveChanges: StorageWriter;
+
+  /** Adds the stored entries that are not in memory yet. Never rejects. */
+  readonly loadEntries = createCoalescedTask(async () => {
+    const errors: unknown[] = [];
+    let loadedEntries: OutboxEntry[] = [];
+    try {
+      loadedEntries = await this.store.loadEntries(error => errors.push(error));
+    } catch (error) {
+      errors.push(error);
+    }
+    errors.forEach(error =>
+      this.context.monitor.reportFailure('outbox_read', error),
+    );
+    this.hasUnreadableEntries = errors.length > 0;
+    this.entries = loadedEntries
+      .concat(this.entries)
+      .sort((first, second) => first.sequence - second.sequence);
+    this.saveChanges();
+    this.onChange(loadedEntries);
+  });
 
   constructor(
     private readonly context: SyncContext,
@@ -26,19 +48,19 @@ export class Outbox {
     );
   }
 
-  async loadEntries() {
-    const reportError = (error: unknown) =>
-      this.context.monitor.reportUnreadableOutbox(error);
-    try {
-      this.entries = await this.store.loadEntries(reportError);
-    } catch (error) {
-      reportError(error);
-    }
-    this.onChange(this.entries);
+  discardUnreadableEntries() {
+    this.store.discardUnreadableChunks();
+    this.hasUnreadableEntries = false;
+    this.saveChanges();
+    this.onChange([]);
   }
 
   appendEntries(newEntries: readonly NewOutboxEntry[]) {
-    const firstSequence = (this.entries.at(-1)?.sequence ?? 0) + 1;
+    // The time puts these entries after those of a chunk that is not readable yet.
+    const firstSequence = Math.max(
+      (this.entries.at(-1)?.sequence ?? 0) + 1,
+      this.context.clock.getCurrentTime(),
+    );
     const entries = newEntries.map((entry, index) => ({
       ...entry,
       sequence: firstSequence + index,

@@ -7,12 +7,19 @@ export interface OutboxSummary {
   pendingChangeCounts: Record<string, number>;
   problems: SyncProblem[];
   entriesByProblemId: Map<string, OutboxEntry[]>;
+  hasUnreadableEntries: boolean;
 }
 
-/** Separates the problems, each with its guest's later entries, from the rest. */
+/** Separates the problems, each with the entries that it holds, from the rest. */
 export function summarizeOutbox(
   entries: readonly OutboxEntry[],
+  hasUnreadableEntries: boolean,
 ): OutboxSummary {
+  const deletionChangeIds = new Set(
+    entries
+      .filter(entry => entry.operation.kind === 'guests.delete')
+      .map(entry => entry.changeId),
+  );
   const sendableEntries: OutboxEntry[] = [];
   const entriesByProblemId = new Map<string, OutboxEntry[]>();
   const failures: Omit<SyncProblem, 'operations'>[] = [];
@@ -25,7 +32,11 @@ export function summarizeOutbox(
     // A guest has at most one problem, so the guest's id identifies it.
     const problemEntries = entriesByProblemId.get(guestId);
     if (problemEntries) {
-      problemEntries.push(entry);
+      const isHeld =
+        delivery.status !== 'pending' ||
+        deletionChangeIds.has(entry.changeId) ||
+        !isIndependentOfProblem(entry, problemEntries);
+      (isHeld ? problemEntries : sendableEntries).push(entry);
     } else if (delivery.status === 'pending') {
       sendableEntries.push(entry);
     } else {
@@ -51,7 +62,25 @@ export function summarizeOutbox(
       ),
     })),
     entriesByProblemId,
+    hasUnreadableEntries,
   };
+}
+
+/**
+ * Every door must count a guest who is inside, so a check-in or an undo waits
+ * only for the operation that creates the row it refers to.
+ */
+function isIndependentOfProblem(
+  {operation}: OutboxEntry,
+  problemEntries: readonly OutboxEntry[],
+) {
+  return (
+    operation.kind.startsWith('check_ins.') &&
+    !problemEntries.some(
+      ({operation: held}) =>
+        held.kind === 'guests.create' || held.row.id === operation.row.id,
+    )
+  );
 }
 
 function countChangesByEvent(entries: readonly OutboxEntry[]) {

@@ -1,9 +1,10 @@
+import {shallow} from 'zustand/vanilla/shallow';
 import type {OutboxEntry} from '../db/outboxStore';
 import type {Replica} from '../db/replica';
 import {GuestCounter} from '../domain/counts';
-import {applyOperations} from '../domain/operations';
+import {applyOperations, buildGuest} from '../domain/operations';
 import {NameIndex} from '../domain/search/nameIndex';
-import type {Guest, Operation} from '../types/entities';
+import type {Guest} from '../types/entities';
 import type {EventView, GuestIndex} from '../types/eventView';
 
 /** A replica with the outbox applied on top, updated one guest at a time. */
@@ -29,18 +30,14 @@ export class Projection {
 
   /** `entries` are all of the event's outbox entries. */
   updateGuests(guestIds: Iterable<string>, entries: readonly OutboxEntry[]) {
-    const operationsByGuestId = groupOverlayOperations(
-      entries,
-      this.replica.header.cursor,
-    );
+    const entriesByGuestId = groupEntriesByGuest(entries);
     for (const guestId of guestIds) {
-      const confirmedGuest = this.replica.getGuest(guestId);
-      const operations = operationsByGuestId.get(guestId);
+      const guestEntries = entriesByGuestId.get(guestId);
       this.setGuest(
         guestId,
-        operations
-          ? applyOperations(confirmedGuest, operations, this.userId)
-          : confirmedGuest,
+        guestEntries
+          ? this.applyEntries(guestId, guestEntries)
+          : this.replica.getGuest(guestId),
       );
     }
   }
@@ -51,8 +48,7 @@ export class Projection {
     const {details, isComplete} = header;
     const guests = (this.guestIndex ??= this.createGuestIndex());
     const counts = this.counter.getCounts(details);
-    // This device lacks some rows, so its own totals would be too low.
-    if (!isComplete || details.membership.role === 'promoter') {
+    if (!this.hasAllGuests) {
       counts.listedCount = header.serverListedCount;
       counts.arrivedCount = header.serverArrivedCount;
     }
@@ -66,13 +62,48 @@ export class Projection {
     if (
       this.view?.details !== details ||
       this.view.guests !== guests ||
-      this.view.download !== download ||
+      !shallow(this.view.download, download) ||
       this.view.counts.listedCount !== counts.listedCount ||
       this.view.counts.arrivedCount !== counts.arrivedCount
     ) {
       this.view = {details, guests, counts, download};
     }
     return this.view;
+  }
+
+  private get hasAllGuests() {
+    const {details, isComplete} = this.replica.header;
+    return isComplete && details.membership.role !== 'promoter';
+  }
+
+  /** Leaving out a rejected operation is the whole rollback. */
+  private applyEntries(guestId: string, guestEntries: readonly OutboxEntry[]) {
+    const {confirmedRevision} = this.replica.header;
+    const entries = guestEntries.filter(
+      entry => !isEntryConfirmed(entry, confirmedRevision),
+    );
+    return applyOperations(
+      this.replica.getGuest(guestId) ?? this.rebuildDeletedGuest(entries),
+      entries
+        .filter(entry => entry.delivery.status !== 'rejected')
+        .map(entry => entry.operation),
+      this.userId,
+    );
+  }
+
+  /** A guest's tombstone can arrive before this device's check-in of them is sent. */
+  private rebuildDeletedGuest(entries: readonly OutboxEntry[]) {
+    const checkInEntry = entries.find(entry => entry.party);
+    const isNewGuest = entries[0]?.operation.kind === 'guests.create';
+    if (!checkInEntry?.party || isNewGuest || !this.hasAllGuests) {
+      return undefined;
+    }
+    const {guestId, party, labels, operation} = checkInEntry;
+    const row = {...party, id: guestId, name: labels.guestName};
+    return {
+      ...buildGuest(row, operation.created_at, this.userId),
+      deleted_at: operation.created_at,
+    };
   }
 
   private setGuest(guestId: string, guest: Guest | undefined) {
@@ -110,25 +141,16 @@ export class Projection {
   }
 }
 
-/** Leaving out a rejected operation is the whole rollback. */
-function groupOverlayOperations(
-  entries: readonly OutboxEntry[],
-  cursor: number,
-) {
-  const operationsByGuestId = new Map<string, Operation[]>();
+function groupEntriesByGuest(entries: readonly OutboxEntry[]) {
+  const entriesByGuestId = new Map<string, OutboxEntry[]>();
   for (const entry of entries) {
-    if (
-      entry.delivery.status !== 'rejected' &&
-      !isConfirmedByCursor(entry, cursor)
-    ) {
-      const operations = operationsByGuestId.get(entry.guestId) ?? [];
-      operationsByGuestId.set(entry.guestId, [...operations, entry.operation]);
-    }
+    const guestEntries = entriesByGuestId.get(entry.guestId) ?? [];
+    entriesByGuestId.set(entry.guestId, [...guestEntries, entry]);
   }
-  return operationsByGuestId;
+  return entriesByGuestId;
 }
 
-/** Whether a replica at `cursor` includes the entry's operation. */
-export function isConfirmedByCursor({delivery}: OutboxEntry, cursor: number) {
-  return delivery.status === 'accepted' && delivery.revision <= cursor;
+/** Whether a replica with every change up to `revision` includes the entry's operation. */
+export function isEntryConfirmed({delivery}: OutboxEntry, revision: number) {
+  return delivery.status === 'accepted' && delivery.revision <= revision;
 }

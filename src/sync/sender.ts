@@ -40,12 +40,14 @@ export class Sender {
     private readonly callbacks: SenderCallbacks,
   ) {}
 
-  /** Sends everything at once that was not rejected. */
+  /** Sends everything at once that was not rejected, with all of its retries. */
   resumeSending() {
     this.cancelBackoff();
     this.outbox.resetDeliveries(
       this.outbox.entries.filter(
-        entry => entry.delivery.status === 'retries_exhausted',
+        ({delivery}) =>
+          delivery.status === 'retries_exhausted' ||
+          (delivery.status === 'pending' && delivery.attempts > 0),
       ),
     );
     this.sendPending();
@@ -56,9 +58,8 @@ export class Sender {
     this.backoffTimers.clear();
   }
 
-  private canSend() {
-    const {signal, isOnline, getToken} = this.context;
-    return !signal.aborted && isOnline() && getToken() !== null;
+  private canSend(signal = this.context.getSignal()) {
+    return !signal.aborted && this.context.getToken() !== null;
   }
 
   private getNextBatch() {
@@ -74,18 +75,21 @@ export class Sender {
   }
 
   private async sendBatch(batch: OutboxEntry[]) {
-    const {api, signal} = this.context;
+    const signal = this.context.getSignal();
     const {eventId} = batch[0];
     let reply: Schemas['SyncReply'];
     try {
       reply = await sendOperations(
-        api,
+        this.context.api,
         eventId,
         batch.map(entry => entry.operation),
         signal,
       );
     } catch (error) {
-      this.handleRequestFailure(batch, error);
+      // Going offline, an ended session and stopping use up no retry.
+      if (this.canSend(signal)) {
+        this.handleRequestFailure(batch, error);
+      }
       return;
     }
     this.handleReply(batch, reply);
@@ -97,10 +101,6 @@ export class Sender {
   }
 
   private handleRequestFailure(batch: OutboxEntry[], error: unknown) {
-    // Going offline, an ended session and stopping use up no retry.
-    if (!this.canSend()) {
-      return;
-    }
     this.hasLastRequestFailed = true;
     this.context.monitor.reportFailure('send', error);
     this.outbox.updateDeliveries(
@@ -124,7 +124,7 @@ export class Sender {
       if (!detail) {
         deliveries.set(entry, {status: 'accepted', revision});
       } else if (!failedGuestIds.has(entry.guestId)) {
-        // A guest's later failures follow from the first, so those entries stay pending.
+        // A guest's later failures can follow from the first, so those entries stay pending.
         failedGuestIds.add(entry.guestId);
         const error = new ApiError(detail.code, detail.message, status);
         this.context.monitor.reportFailure(entry.operation.kind, error);
@@ -156,7 +156,7 @@ export class Sender {
   }
 
   private scheduleRetry(backoffKey: string, delayMs: number) {
-    if (!this.backoffTimers.has(backoffKey)) {
+    if (this.canSend() && !this.backoffTimers.has(backoffKey)) {
       const endBackoff = () => {
         this.backoffTimers.delete(backoffKey);
         this.sendPending();

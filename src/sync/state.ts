@@ -7,6 +7,7 @@ import type {SyncState} from './types';
 export const INITIAL_STATE: SyncState = {
   isOnline: true,
   hasStorageFailure: false,
+  hasUnreadableChanges: false,
   eventList: {status: 'loading'},
   events: {},
   statuses: {},
@@ -19,15 +20,15 @@ export function buildState(
   previous: SyncState,
   {clock, monitor, timing, isOnline}: SyncContext,
   collection: EventCollection,
-  {pendingChangeCounts, problems}: OutboxSummary,
+  {pendingChangeCounts, problems, hasUnreadableEntries}: OutboxSummary,
 ): SyncState {
   const events: SyncState['events'] = {};
   const statuses: SyncState['statuses'] = {};
   collection.syncsByEventId.forEach((sync, eventId) => {
-    const {lastSyncedAt} = sync;
+    const {lastSyncedAt, lastPageAt} = sync;
     const isOverdue =
-      lastSyncedAt !== null &&
-      clock.getCurrentTime() - lastSyncedAt > timing.staleAfterMs;
+      lastPageAt !== null &&
+      clock.getCurrentTime() - lastPageAt > timing.staleAfterMs;
     events[eventId] = reuseIfEqual(previous.events[eventId], sync.getState());
     statuses[eventId] = reuseIfEqual(previous.statuses[eventId], {
       lastSyncedAt,
@@ -39,6 +40,7 @@ export function buildState(
   return reuseIfEqual(previous, {
     isOnline: isOnline(),
     hasStorageFailure: monitor.hasStorageFailure,
+    hasUnreadableChanges: hasUnreadableEntries,
     eventList: reuseIfEqual(previous.eventList, collection.getListState()),
     events: reuseIfEqual(previous.events, events),
     statuses: reuseIfEqual(previous.statuses, statuses),

@@ -34,7 +34,7 @@ export interface EventSyncStatus {
   pendingChangeCount: number;
 }
 
-/** A failed change, together with the later changes to the same guest. */
+/** A failed change, together with the later changes that it holds. */
 export interface SyncProblem {
   id: string;
   eventId: string;
@@ -52,6 +52,8 @@ export interface SyncState {
   isOnline: boolean;
   /** The last write to device storage failed. */
   hasStorageFailure: boolean;
+  /** Part of the stored outbox cannot be read. The engine keeps trying until it is discarded. */
+  hasUnreadableChanges: boolean;
   eventList: EventListState;
   events: Record<string, EventState | undefined>;
   statuses: Record<string, EventSyncStatus | undefined>;
@@ -99,7 +101,7 @@ export interface GuestCommands {
 export interface SyncEngine extends GuestCommands {
   store: StoreApi<SyncState>;
   start(): Promise<void>;
-  /** Stops timers, requests and the socket, and waits for pending writes. */
+  /** Stops timers, requests and the socket, and waits for pending writes. No write starts later. */
   stop(): Promise<void>;
   /** Stops the engine and erases the user's replicas and outbox. */
   eraseUserData(): Promise<void>;
@@ -112,7 +114,10 @@ export interface SyncEngine extends GuestCommands {
   /** Resolves after a request that started after this call. Never rejects. */
   refreshEventList(): Promise<void>;
   retryProblem(problemId: string): void;
+  retryAllProblems(): void;
   discardProblem(problemId: string): void;
+  discardAllProblems(): void;
+  discardUnreadableChanges(): void;
   /** The device clock plus its offset to the server, in epoch milliseconds. */
   getCurrentTime(): number;
   onServerMessage(listener: (message: ServerMessage) => void): Unsubscribe;
