@@ -13,6 +13,8 @@ import {DisplayNameScreen} from '../screens/Settings/DisplayNameScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {MemberFormScreen} from '../screens/Team/MemberFormScreen';
 import {TeamScreen} from '../screens/Team/TeamScreen';
+import {ExportScreen} from '../screens/Export/ExportScreen';
+import {ImportScreen} from '../screens/Import/ImportScreen';
 import {SCREEN_OPTIONS, Stack} from './stack';
 
 export function SignedInNavigator() {
@@ -33,6 +35,8 @@ export function SignedInNavigator() {
       <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
     </Stack.Navigator>
   );
 }
