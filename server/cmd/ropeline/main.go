@@ -25,7 +25,7 @@ func main() {
 		SilenceUsage:      true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
-	root.AddCommand(serveCommand, migrateCommand)
+	root.AddCommand(serveCommand, migrateCommand, confirmUpgradeCommand, rotateSyncEpochsCommand)
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := root.ExecuteContext(ctx)

@@ -4,6 +4,7 @@ import (
 	"ropeline/server/internal/account"
 	"ropeline/server/internal/alert"
 	"ropeline/server/internal/changefeed"
+	"ropeline/server/internal/cover"
 	"ropeline/server/internal/database"
 	"ropeline/server/internal/event"
 	"ropeline/server/internal/guest"
@@ -22,6 +23,7 @@ type handlers struct {
 	db           *database.DB
 	accounts     account.Service
 	changes      changefeed.Service
+	covers       cover.Service
 	events       event.Service
 	guests       guest.Service
 	alerts       alert.Service
@@ -36,6 +38,7 @@ func newHandlers(dependencies *platform.Dependencies, options Options) *handlers
 		db:           dependencies.DB,
 		accounts:     account.Service{Dependencies: dependencies},
 		changes:      changefeed.NewService(dependencies.DB),
+		covers:       cover.NewService(dependencies),
 		events:       event.Service{Dependencies: dependencies},
 		guests:       guest.Service{Dependencies: dependencies},
 		alerts:       alert.Service{Dependencies: dependencies},

@@ -3,9 +3,11 @@ package server
 import (
 	"ropeline/server/internal/account"
 	"ropeline/server/internal/alert"
+	"ropeline/server/internal/cover"
 	"ropeline/server/internal/invitation"
 	"ropeline/server/internal/jobs"
 	"ropeline/server/internal/platform"
+	"ropeline/server/internal/purge"
 	"ropeline/server/internal/team"
 )
 
@@ -15,5 +17,7 @@ func listJobs(dependencies *platform.Dependencies) []jobs.Job {
 		invitation.Service{Dependencies: dependencies}.NewMailJob(),
 		account.Service{Dependencies: dependencies}.NewResetMailJob(),
 		team.Service{Dependencies: dependencies}.NewMailJob(),
+		cover.NewDeletionJob(dependencies),
+		purge.NewJob(dependencies.DB),
 	}
 }
