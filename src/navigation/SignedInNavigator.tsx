@@ -15,6 +15,7 @@ import {MemberFormScreen} from '../screens/Team/MemberFormScreen';
 import {TeamScreen} from '../screens/Team/TeamScreen';
 import {ExportScreen} from '../screens/Export/ExportScreen';
 import {ImportScreen} from '../screens/Import/ImportScreen';
+import {SyncProblemsScreen} from '../screens/SyncProblems/SyncProblemsScreen';
 import {SCREEN_OPTIONS, Stack} from './stack';
 
 export function SignedInNavigator() {
@@ -31,6 +32,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="Activity" component={ActivityScreen} />
       <Stack.Screen name="Team" component={TeamScreen} />
       <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+      <Stack.Screen name="SyncProblems" component={SyncProblemsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

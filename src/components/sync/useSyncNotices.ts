@@ -32,7 +32,11 @@ export function useSyncNotices(view: EventView | undefined) {
   const pendingChangeCount = useSyncState(
     state => (status ?? state).pendingChangeCount,
   );
-  const problems = useSyncState(state => state.problems);
+  const problemCount = useSyncState(
+    ({problems, hasUnreadableChanges}) =>
+      problems.filter(problem => !event || problem.eventId === event.id)
+        .length + (hasUnreadableChanges ? 1 : 0),
+  );
   const isStale = status?.isStale ?? false;
 
   return buildSyncNotices({
@@ -41,9 +45,7 @@ export function useSyncNotices(view: EventView | undefined) {
     isSendDelayed: useDelayedFlag(pendingChangeCount > 0, false),
     hasStorageFailure: useSyncState(state => state.hasStorageFailure),
     pendingChangeCount,
-    problemCount: problems.filter(
-      problem => !event || problem.eventId === event.id,
-    ).length,
+    problemCount,
     lastSyncTime:
       event && status?.lastSyncedAt
         ? formatPastTime(status.lastSyncedAt, event.time_zone, currentTime)
