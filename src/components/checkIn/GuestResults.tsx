@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import UserX from 'lucide-react-native/icons/user-x';
-import {hasPermission} from '../../domain/permissions';
 import type {Guest} from '../../types/entities';
 import {joinDetails} from '../../utils/formatText';
 import {Notice} from '../Notice';
@@ -29,11 +28,7 @@ export function GuestStatusResult({guest}: {guest: Guest}) {
     <ResultLayout
       {...useGuestHeading(guest)}
       announcement={describeGuest(details, guest)}
-      actions={
-        hasPermission(details.membership.role, 'edit_guests')
-          ? [detailsAction, dismissAction]
-          : [dismissAction]
-      }>
+      actions={[detailsAction, dismissAction]}>
       <GuestSummary guest={guest} />
       <FirstCheckIn guest={guest} />
     </ResultLayout>

@@ -12,7 +12,9 @@ import {QuickAddSheet} from '../../components/quickAdd/QuickAddSheet';
 import {ScreenFrame} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SyncBanner} from '../../components/sync/SyncBanner';
+import {showToast} from '../../components/Toast';
 import {READABLE_WIDTH, SPACING} from '../../constants/layout';
+import {useServices} from '../../context/services';
 import {findInviteCode} from '../../domain/checkIn';
 import {hasPermission} from '../../domain/permissions';
 import type {ScreenProps} from '../../navigation/routes';
@@ -31,6 +33,7 @@ export function SearchScreen({route}: ScreenProps<'Search'>) {
 
 function Search({view}: {view: EventView}) {
   const navigation = useNavigation();
+  const {haptics} = useServices();
   const {event, membership} = view.details;
   const flow = useCheckInFlow(view);
   const inputRef = useRef<TextInput>(null);
@@ -50,13 +53,25 @@ function Search({view}: {view: EventView}) {
     }
   }, [isPopupOpen, navigation]);
 
+  function submitCode(code: string) {
+    shouldRefocusRef.current = true;
+    setQuery('');
+    // Unlike the camera, a keyboard-type scanner does not repeat a refused code.
+    if (!flow.submitCode(code)) {
+      haptics.playFeedback('error');
+      showToast({
+        tone: 'warning',
+        title: 'Finish with this guest first',
+        detail: 'Then scan the next code again.',
+      });
+    }
+  }
+
   /** `text` comes from the event, because a scanner types faster than React renders. */
   function submitQuery(text: string) {
     const code = findInviteCode(view, text);
     if (code) {
-      shouldRefocusRef.current = true;
-      setQuery('');
-      flow.submitCode(code);
+      submitCode(code);
     } else if (text.trim() !== '') {
       inputRef.current?.blur();
     }
