@@ -25,6 +25,13 @@ function patchTextInput() {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
   });
 
+  // Focusing a field in a sheet that is still off screen would scroll the sheet's container.
+  const {focus} = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function (options) {
+    const isInSheet = this.closest('[role=dialog]') !== null;
+    focus.call(this, {preventScroll: isInSheet, ...options});
+  };
+
   // submitBehavior exists only as its predecessor, blurOnSubmit.
   const component = TextInput as unknown as {
     render(props: TextInputProps, ref: unknown): ReactNode;

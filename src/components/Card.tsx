@@ -9,12 +9,10 @@ import {useAppTheme} from '../constants/theme';
 /** The fill, outline and radius of a card, for a control that looks like one. */
 export function useCardStyle() {
   const {colors} = useAppTheme();
-  return {
-    backgroundColor: colors.surface,
-    borderColor: colors.outline,
-    borderWidth: 1,
-    borderRadius: RADII.card,
-  };
+  return [
+    styles.border,
+    {backgroundColor: colors.surface, borderColor: colors.outline},
+  ];
 }
 
 export function Card({style, ...viewProps}: ViewProps) {
@@ -58,6 +56,7 @@ export function CardSegment({
 }
 
 const styles = StyleSheet.create({
+  border: {borderWidth: 1, borderRadius: RADII.card},
   card: {padding: SPACING.cardPadding, gap: SPACING.gap},
   rows: {paddingHorizontal: SPACING.cardPadding},
   openTop: {borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0},
