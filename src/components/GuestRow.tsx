@@ -21,6 +21,7 @@ interface GuestRowProps {
   /** The RSVP or the list's name. */
   detail: string;
   timeZone: string;
+  hasAvatar: boolean;
   isFirst: boolean;
   isLast: boolean;
   onPress(guestId: string): void;
@@ -34,6 +35,7 @@ export const GuestRow = memo(function GuestRowContent({
   tier,
   detail,
   timeZone,
+  hasAvatar,
   isFirst,
   isLast,
   onPress,
@@ -53,11 +55,12 @@ export const GuestRow = memo(function GuestRowContent({
           )}
           onPress={() => onPress(guest.id)}
           style={styles.summary}>
-          <Avatar name={guest.name} colors={tierColors} />
+          {hasAvatar && <Avatar name={guest.name} colors={tierColors} />}
           <Column flex={1} gap={2}>
             <GuestName
               guest={guest}
               variant="bodyBold"
+              numberOfLines={3}
               plusOnesColor="textSecondary"
             />
             <Row gap={6} style={styles.details}>

@@ -10,6 +10,7 @@ import {useSyncEngine} from '../context/session';
 import {isListFull} from '../domain/capacity';
 import {findList, getTier} from '../domain/eventDetails';
 import {hasPermission} from '../domain/permissions';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {useRefreshControlProps} from '../hooks/useRefreshControlProps';
 import type {Guest} from '../types/entities';
 import type {EventView} from '../types/eventView';
@@ -64,6 +65,7 @@ export function GuestRowList({
   const refreshControlProps = useRefreshControlProps(() =>
     engine.refreshEvent(event.id),
   );
+  const [isNarrow, handleLayout] = useIsNarrowLayout();
   const canCheckIn = hasPermission(membership.role, 'check_in');
 
   useEffect(() => {
@@ -89,6 +91,7 @@ export function GuestRowList({
             : describeList(view, item.list_id)
         }
         timeZone={event.time_zone}
+        hasAvatar={!isNarrow}
         isFirst={typeof items[index - 1] !== 'object'}
         isLast={typeof items[index + 1] !== 'object'}
         onPress={flow.openGuest}
@@ -98,7 +101,7 @@ export function GuestRowList({
   }
 
   return (
-    <View style={styles.container}>
+    <View onLayout={handleLayout} style={styles.container}>
       <FlashList
         ref={listRef}
         data={items}

@@ -2,8 +2,16 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import {create} from 'zustand';
+import {useAppTheme} from '../constants/theme';
+import type {AppTheme} from '../constants/theme';
 
-const useOverlayStore = create<{overlays: {height: number}[]}>(() => ({
+interface BottomOverlay {
+  height: number;
+  /** Differs from the app's theme on the scanner, which is always dark. */
+  theme: AppTheme;
+}
+
+const useOverlayStore = create<{overlays: BottomOverlay[]}>(() => ({
   overlays: [],
 }));
 
@@ -13,29 +21,29 @@ const useOverlayStore = create<{overlays: {height: number}[]}>(() => ({
  */
 export function useBottomOverlay(extraHeight = 0) {
   const isFocused = useIsFocused();
+  const theme = useAppTheme();
   const [layoutHeight, setLayoutHeight] = useState(0);
 
   useEffect(() => {
     if (!isFocused) {
       return undefined;
     }
-    const overlay = {height: layoutHeight + extraHeight};
+    const overlay = {height: layoutHeight + extraHeight, theme};
     useOverlayStore.setState(({overlays}) => ({
-      overlays: [...overlays, overlay],
+      overlays: [...overlays, overlay].sort(
+        (first, second) => second.height - first.height,
+      ),
     }));
     return () =>
       useOverlayStore.setState(({overlays}) => ({
         overlays: overlays.filter(other => other !== overlay),
       }));
-  }, [extraHeight, isFocused, layoutHeight]);
+  }, [extraHeight, isFocused, layoutHeight, theme]);
 
   return (event: LayoutChangeEvent) =>
     setLayoutHeight(event.nativeEvent.layout.height);
 }
 
-/** The height of the tallest registered overlay, or 0. */
-export function useBottomOverlayHeight() {
-  return useOverlayStore(({overlays}) =>
-    Math.max(0, ...overlays.map(overlay => overlay.height)),
-  );
+export function useTallestBottomOverlay() {
+  return useOverlayStore(({overlays}) => overlays.at(0));
 }

@@ -69,6 +69,18 @@ export function AdmissionResult({guest}: {guest: Guest}) {
         guest.rsvp === 'no' && RSVP_WARNING,
         ...warnings,
       )}
+      footer={
+        guest.plus_ones > 0 && (
+          <Stepper
+            label="Arriving now"
+            detail={describeParty(guest)}
+            value={admittedCount}
+            min={1}
+            max={remainingCount}
+            onChange={setSelectedCount}
+          />
+        )
+      }
       actionDirection={isPartlyArrived ? 'column' : 'row'}
       actions={
         isPartlyArrived
@@ -82,16 +94,6 @@ export function AdmissionResult({guest}: {guest: Guest}) {
         )}
       </GuestSummary>
       <FirstCheckIn guest={guest} />
-      {guest.plus_ones > 0 && (
-        <Stepper
-          label="Arriving now"
-          detail={describeParty(guest)}
-          value={admittedCount}
-          min={1}
-          max={remainingCount}
-          onChange={setSelectedCount}
-        />
-      )}
     </ResultLayout>
   );
 }

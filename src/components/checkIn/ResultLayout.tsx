@@ -1,9 +1,9 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {useEffect, useEffectEvent} from 'react';
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {AccessibilityInfo, ScrollView, StyleSheet, View} from 'react-native';
+import {DARK_COLORS} from '../../constants/colors';
 import {SPACING} from '../../constants/layout';
-import {useAppTheme} from '../../constants/theme';
 import {useServices} from '../../context/services';
 import {useBottomPadding} from '../../hooks/useBottomPadding';
 import {useIsTapGuardActive} from '../../hooks/useIsTapGuardActive';
@@ -25,6 +25,8 @@ export interface ResultHeading {
 interface ResultLayoutProps extends ResultHeading {
   /** What a screen reader says after `title`. */
   announcement: string;
+  /** Stays visible above the buttons while the content scrolls. */
+  footer?: ReactNode;
   /** Secondary buttons, unless they have a `variant`. */
   actions: ButtonProps[];
   actionDirection?: 'row' | 'column';
@@ -38,12 +40,12 @@ export function ResultLayout({
   icon,
   title,
   announcement,
+  footer,
   actions,
   actionDirection = 'row',
   followsTap = false,
   children,
 }: PropsWithChildren<ResultLayoutProps>) {
-  const {colors} = useAppTheme();
   const {haptics} = useServices();
   const {needsTapGuard} = usePopup();
   const isLocked = useIsTapGuardActive() && (needsTapGuard || followsTap);
@@ -57,11 +59,14 @@ export function ResultLayout({
   });
   useEffect(() => playFeedback(), []);
 
+  // A result has the same bright colour in both themes, to read at arm's length.
   return (
     <>
-      <Row gap={10} style={[styles.heading, {backgroundColor: colors[tone]}]}>
-        <Icon icon={icon} color="onStatus" size={26} />
-        <AppText variant="title" color="onStatus" role="heading">
+      <Row
+        gap={10}
+        style={[styles.heading, {backgroundColor: DARK_COLORS[tone]}]}>
+        <Icon icon={icon} color="onPrimary" size={26} />
+        <AppText variant="title" color="onPrimary" role="heading">
           {title}
         </AppText>
       </Row>
@@ -72,6 +77,7 @@ export function ResultLayout({
         contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
       <View
         style={[
           styles.actions,
@@ -108,6 +114,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.gutter,
   },
+  footer: {paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap},
   actions: {
     gap: SPACING.gap,
     paddingHorizontal: SPACING.gutter,

@@ -1,14 +1,15 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useEffect, useState} from 'react';
-import type {PropsWithChildren} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import type {ViewProps} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../../constants/layout';
-import type {AppTheme} from '../../constants/theme';
+import {useAppTheme} from '../../constants/theme';
 import {useSyncEngine} from '../../context/session';
 import {getStandingCheckIns} from '../../domain/arrival';
-import {useBottomOverlayHeight} from '../../hooks/useBottomOverlay';
+import {useTallestBottomOverlay} from '../../hooks/useBottomOverlay';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useIsTapGuardActive} from '../../hooks/useIsTapGuardActive';
 import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import {useLoadedEventView} from '../../sync/hooks';
@@ -26,8 +27,6 @@ export interface UndoEntry {
   reference: CheckInReference;
   /** Device time in epoch milliseconds. */
   expiresAt: number;
-  /** The theme of the screen that checked the guest in: the scanner is always dark. */
-  theme: AppTheme;
 }
 
 interface UndoBarProps {
@@ -37,13 +36,14 @@ interface UndoBarProps {
 }
 
 export function UndoBar({entry, onDismiss}: UndoBarProps) {
-  const {reference, expiresAt, theme} = entry;
+  const {reference, expiresAt} = entry;
   const engine = useSyncEngine();
   const view = useLoadedEventView(reference.eventId);
   const guest = view && findCheckedInGuest(view, reference);
   const guestName = guest?.name;
   const remainingSeconds = useRemainingSeconds(expiresAt);
   const isTapGuardActive = useIsTapGuardActive();
+  const [isNarrow, handleLayout] = useIsNarrowLayout();
   const isUndoable = guest !== undefined && remainingSeconds > 0;
 
   useEffect(() => {
@@ -70,40 +70,47 @@ export function UndoBar({entry, onDismiss}: UndoBarProps) {
     return null;
   }
   return (
-    <ThemeProvider theme={theme}>
-      <BarContainer>
-        <ToastCard
-          tone="success"
-          title={`${guestName} is in`}
-          detail={joinDetails(
-            describeParty(guest),
-            `${formatCount(view.counts.arrivedCount)} of ${formatCount(view.details.event.capacity)}`,
-          )}>
-          <Button
-            label={`Undo · ${remainingSeconds}`}
-            aria-label="Undo"
-            accessibilityHint={`Undoes the check-in of ${guestName}`}
-            icon={Undo2}
-            variant="tonal"
-            layout="compact"
-            isLocked={isTapGuardActive}
-            onPress={undoCheckIn}
-            style={styles.button}
-          />
-        </ToastCard>
-      </BarContainer>
-    </ThemeProvider>
+    <BarContainer onLayout={handleLayout}>
+      <ToastCard
+        tone="success"
+        title={`${guestName} is in`}
+        detail={joinDetails(
+          !isNarrow && describeParty(guest),
+          `${formatCount(view.counts.arrivedCount)} of ${formatCount(view.details.event.capacity)}`,
+        )}>
+        <Button
+          label={`Undo · ${remainingSeconds}`}
+          aria-label="Undo"
+          accessibilityHint={`Undoes the check-in of ${guestName}`}
+          icon={isNarrow ? undefined : Undo2}
+          variant="tonal"
+          layout="compact"
+          isLocked={isTapGuardActive}
+          onPress={undoCheckIn}
+          style={styles.button}
+        />
+      </ToastCard>
+    </BarContainer>
   );
 }
 
 /** Positions the bar above the keyboard, the bottom bar and any open sheet. */
-function BarContainer({children}: PropsWithChildren) {
+function BarContainer({
+  children,
+  onLayout,
+}: Pick<ViewProps, 'children' | 'onLayout'>) {
   const insets = useSafeAreaInsets();
-  const coveredHeight = useKeyboardHeight() + useBottomOverlayHeight();
+  const appTheme = useAppTheme();
+  const overlay = useTallestBottomOverlay();
+  const coveredHeight = useKeyboardHeight() + (overlay?.height ?? 0);
   const bottomOffset = Math.max(coveredHeight, insets.bottom) + SPACING.gap;
   return (
-    <View style={[styles.container, {paddingTop: insets.top}]}>
-      {children}
+    <View
+      onLayout={onLayout}
+      style={[styles.container, {paddingTop: insets.top}]}>
+      <ThemeProvider theme={overlay?.theme ?? appTheme}>
+        {children}
+      </ThemeProvider>
       <View style={[styles.spacer, {height: bottomOffset}]} />
     </View>
   );

@@ -2,7 +2,6 @@ import {useCallback, useState} from 'react';
 import type {PropsWithChildren} from 'react';
 import {Portal} from 'react-native-paper';
 import {createRequiredContext} from '../../context/createRequiredContext';
-import {useAppTheme} from '../../constants/theme';
 import {useServices} from '../../context/services';
 import type {CheckInReference} from '../../sync/types';
 import {UndoBar} from './UndoBar';
@@ -17,13 +16,12 @@ const [Provider, usePushEntry] =
 export function useAnnounceCheckIn() {
   const pushEntry = usePushEntry();
   const {haptics} = useServices();
-  const theme = useAppTheme();
   return useCallback(
     (reference: CheckInReference) => {
       haptics.playFeedback('impact');
-      pushEntry({reference, theme, expiresAt: Date.now() + UNDO_TIMEOUT_MS});
+      pushEntry({reference, expiresAt: Date.now() + UNDO_TIMEOUT_MS});
     },
-    [haptics, pushEntry, theme],
+    [haptics, pushEntry],
   );
 }
 
