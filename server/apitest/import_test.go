@@ -32,7 +32,7 @@ func TestParseRefusesABodyWithoutAFile(t *testing.T) {
 	t.Parallel()
 	owner := createEvent(t)
 
-	owner.post(owner.getPath("/spreadsheets/parse"), jsonObject{}).requireError(http.StatusBadRequest, openapi.ErrorCodeMalformedRequest)
+	owner.post(owner.getPath("/spreadsheets/parse"), jsonObject{}).requireError(http.StatusUnsupportedMediaType, openapi.ErrorCodeUnsupportedMediaType)
 }
 
 func TestDoorStaffCanNeitherParseNorImport(t *testing.T) {

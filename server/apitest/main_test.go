@@ -13,6 +13,7 @@ import (
 var sharedServer *devserver.Server
 
 func TestMain(m *testing.M) {
+	devserver.ConfigureLogging()
 	var err error
 	sharedServer, err = devserver.Start(context.Background(), devserver.Options{ListenAddress: "127.0.0.1:0", IsTemporary: true})
 	if err != nil {

@@ -20,6 +20,7 @@ func main() {
 	flag.BoolVar(&options.IsTemporary, "temporary", false, "use a new database, and drop it on exit")
 	shouldSeed := flag.Bool("seed", true, "create the sample accounts and events unless they exist")
 	flag.Parse()
+	devserver.ConfigureLogging()
 
 	if err := runServer(options, *shouldSeed); err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)

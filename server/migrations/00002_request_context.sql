@@ -45,10 +45,12 @@ END $$;
 
 -- Serializes an event's writers, so that its revisions commit in ascending order.
 -- Call it before any savepoint: rolling back to a savepoint releases the lock.
+-- The timeout ends the session of a server that froze or lost its network while it held the lock.
 CREATE FUNCTION lock_event(p_event_id uuid) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
     PERFORM set_config('ropeline.locked_event_id', p_event_id::text, true),
+            set_config('idle_in_transaction_session_timeout', '10s', true),
             pg_advisory_xact_lock(uuid_hash_extended(p_event_id, 0));
 END $$;
 

@@ -10,15 +10,15 @@ import (
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 	"github.com/spf13/cobra"
 
 	"ropeline/server/internal/config"
+	"ropeline/server/internal/logging"
 	"ropeline/server/internal/platform"
 )
 
 func main() {
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
-
 	root := &cobra.Command{
 		Use:               "ropeline",
 		Short:             "The Ropeline server. Settings come from environment variables.",
@@ -28,6 +28,8 @@ func main() {
 	root.AddCommand(serveCommand, migrateCommand, confirmUpgradeCommand, rotateSyncEpochsCommand)
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// A second signal then ends the process at once.
+	context.AfterFunc(ctx, stop)
 	err := root.ExecuteContext(ctx)
 	stop()
 	if err != nil {
@@ -44,6 +46,9 @@ func provideDependencies(action commandAction) func(*cobra.Command, []string) er
 		if err != nil {
 			return err
 		}
+		slog.SetDefault(logging.NewLogger(os.Stderr, settings.LogLevel))
+		redis.SetLogger(logging.RedisLogger{})
+
 		dependencies, err := platform.Open(settings)
 		if err != nil {
 			return err

@@ -35,6 +35,7 @@ type Options struct {
 // Server is a running server together with its stand-ins.
 type Server struct {
 	URL          string
+	MetricsURL   string
 	Dependencies *platform.Dependencies
 	Mailbox      *standin.Mailbox
 	ObjectStore  *httptest.Server
@@ -82,7 +83,12 @@ func Start(ctx context.Context, options Options) (_ *Server, err error) {
 	if err := started.Dependencies.DB.Migrate(ctx); err != nil {
 		return nil, err
 	}
-	started.serveInBackground(listener)
+	metricsListener, err := net.Listen("tcp", "127.0.0.1:0")
+	if err != nil {
+		return nil, err
+	}
+	started.MetricsURL = "http://" + metricsListener.Addr().String()
+	started.serveInBackground(server.Listeners{API: listener, Metrics: metricsListener})
 	return started, nil
 }
 
@@ -137,6 +143,8 @@ func (s *Server) buildEnvironment(database Database, overrides map[string]string
 
 		// Tests and benchmarks sign up thousands of users from the loopback address.
 		"AUTH_ATTEMPTS_PER_ADDRESS": "1000000",
+		// They also send the load of many devices as one user.
+		"USER_REQUESTS_PER_MINUTE": "100000000",
 	}
 	for name, value := range defaults {
 		if environment[name] == "" {
@@ -146,7 +154,7 @@ func (s *Server) buildEnvironment(database Database, overrides map[string]string
 	return environment
 }
 
-func (s *Server) serveInBackground(listener net.Listener) {
+func (s *Server) serveInBackground(listeners server.Listeners) {
 	options := httpapi.Options{
 		ReceiptVerifier: standin.ReceiptVerifier{},
 		ConfigureApp: func(app *fiber.App) {
@@ -157,7 +165,7 @@ func (s *Server) serveInBackground(listener net.Listener) {
 	}
 	ctx, cancel := context.WithCancel(context.Background())
 	result := make(chan error, 1)
-	go func() { result <- server.Serve(ctx, listener, s.Dependencies, options) }()
+	go func() { result <- server.Serve(ctx, listeners, s.Dependencies, options) }()
 	s.addCleanup(func() error {
 		cancel()
 		return <-result

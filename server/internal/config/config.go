@@ -2,16 +2,14 @@
 package config
 
 import (
-	"fmt"
+	"errors"
+	"log/slog"
 	"net/netip"
-	"net/url"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/shopspring/decimal"
 )
-
-const minimumSecretLength = 32
 
 // Config holds every setting. docs/deployment.md describes them.
 type Config struct {
@@ -20,10 +18,17 @@ type Config struct {
 	JWTSecret     string `env:"JWT_SECRET,notEmpty"`
 	BcryptCost    int    `env:"BCRYPT_COST" envDefault:"12"`
 
+	MetricsAddress string     `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9464"`
+	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+
 	// TrustedProxies holds the CIDR ranges of the peers whose X-Forwarded-For header is read.
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	// AuthAttemptsPerAddress limits each public /auth route, per client address and 15 minutes.
 	AuthAttemptsPerAddress int `env:"AUTH_ATTEMPTS_PER_ADDRESS" envDefault:"300"`
+	// UserRequestsPerMinute and SocketsPerUser apply on each server separately. The defaults allow
+	// for a venue whose doors all share one account.
+	UserRequestsPerMinute int `env:"USER_REQUESTS_PER_MINUTE" envDefault:"60000"`
+	SocketsPerUser        int `env:"SOCKETS_PER_USER" envDefault:"250"`
 
 	Database Database
 	Redis    Redis
@@ -69,18 +74,12 @@ type Billing struct {
 // Load parses environment. The error names each missing or invalid variable.
 func Load(environment map[string]string) (Config, error) {
 	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if aggregate, isAggregate := errors.AsType[env.AggregateError](err); isAggregate {
+		err = describeParseErrors(aggregate)
+	}
 	if err != nil {
 		return Config{}, err
 	}
-	if len(settings.JWTSecret) < minimumSecretLength {
-		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(settings.JWTSecret), minimumSecretLength)
-	}
-	if settings.AuthAttemptsPerAddress < 1 {
-		return Config{}, fmt.Errorf("AUTH_ATTEMPTS_PER_ADDRESS is %d, expected at least 1", settings.AuthAttemptsPerAddress)
-	}
-	if publicURL, err := url.Parse(settings.PublicURL); err != nil || publicURL.Host == "" {
-		return Config{}, fmt.Errorf("PUBLIC_URL %q is not an absolute URL", settings.PublicURL)
-	}
 	settings.PublicURL = strings.TrimRight(settings.PublicURL, "/")
-	return settings, nil
+	return settings, validateSettings(settings)
 }

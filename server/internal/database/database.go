@@ -71,6 +71,18 @@ func (db *DB) Migrate(ctx context.Context) error {
 	if _, err := provider.Up(ctx); err != nil {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
+	return db.checkAppRole(ctx)
+}
+
+// checkAppRole detects a restore that lost the role or its grants. Requests would then fail with
+// 403 or 422, on which devices reject their queued check-ins and erase their replicas.
+func (db *DB) checkAppRole(ctx context.Context) error {
+	err := db.AsSystem(ctx).Transaction(func(tx *gorm.DB) error {
+		return tx.Exec("SET LOCAL ROLE ropeline_app; SELECT FROM guests LIMIT 0").Error
+	})
+	if err != nil {
+		return fmt.Errorf("read guests as role ropeline_app, which must exist and be granted to the user of DATABASE_URL before pg_restore: %w", err)
+	}
 	return nil
 }
 

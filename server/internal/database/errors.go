@@ -2,7 +2,11 @@ package database
 
 import (
 	"database/sql"
+	"database/sql/driver"
 	"errors"
+	"io"
+	"net"
+	"slices"
 
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -14,6 +18,9 @@ import (
 
 // apiErrorState is the SQLSTATE of raise_api_error, whose hint is an API error code.
 const apiErrorState = "RL001"
+
+// lostConnectionErrors includes ErrTxDone, which follows the rollback at a context's deadline.
+var lostConnectionErrors = []error{driver.ErrBadConn, sql.ErrTxDone, pgconn.ErrConnClosed, io.ErrUnexpectedEOF}
 
 // ConvertError returns the API error that err stands for, or nil when the request is not its cause.
 func ConvertError(err error) *apierror.Error {
@@ -42,6 +49,21 @@ func ConvertError(err error) *apierror.Error {
 		return nil
 	}
 	return apierror.New(code, "%s", postgresError.Message)
+}
+
+// IsUnavailable reports whether err is a lost connection, a timeout or an overload, which a retry can outlast.
+func IsUnavailable(err error) bool {
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	// context.DeadlineExceeded is a net.Error too.
+	_, isNetworkError := errors.AsType[net.Error](err)
+	if isConnectError || isNetworkError {
+		return true
+	}
+	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError {
+		state := postgresError.Code
+		return pgerrcode.IsConnectionException(state) || pgerrcode.IsOperatorIntervention(state) || pgerrcode.IsInsufficientResources(state)
+	}
+	return slices.ContainsFunc(lostConnectionErrors, func(target error) bool { return errors.Is(err, target) })
 }
 
 // IsUniqueViolation reports whether err is a violation of a unique constraint.

@@ -10,14 +10,16 @@ import (
 	"github.com/gofiber/fiber/v2/middleware/compress"
 	"github.com/gofiber/fiber/v2/middleware/recover"
 
+	"ropeline/server/internal/metrics"
 	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/plan"
 	"ropeline/server/internal/platform"
+	"ropeline/server/internal/ratelimit"
 	"ropeline/server/internal/realtime"
 )
 
-// maxBodyBytes is the 20 MB upload limit plus room for multipart framing.
-const maxBodyBytes = 21 << 20
+// maxHeaderBytes leaves room for a browser's cookies and a proxy's headers on the guest's page.
+const maxHeaderBytes = 16 << 10
 
 // Options holds what an entry point provides.
 type Options struct {
@@ -27,23 +29,29 @@ type Options struct {
 }
 
 // NewApp returns the Fiber application with every route.
-func NewApp(dependencies *platform.Dependencies, hub *realtime.Hub, options Options) *fiber.App {
+func NewApp(dependencies *platform.Dependencies, hub *realtime.Hub, serverMetrics *metrics.Metrics, options Options) *fiber.App {
 	app := fiber.New(fiber.Config{
 		ErrorHandler: renderError,
+		JSONDecoder:  decodeJSON,
 		// Otherwise strings from the context change after the handler returns.
 		Immutable:                    true,
-		BodyLimit:                    maxBodyBytes,
+		BodyLimit:                    defaultBodyLimit,
+		ReadBufferSize:               maxHeaderBytes,
 		DisablePreParseMultipartForm: true,
 		DisableStartupMessage:        true,
-		ReadTimeout:                  2 * time.Minute,
+		ReadTimeout:                  30 * time.Second,
 		WriteTimeout:                 2 * time.Minute,
 		IdleTimeout:                  2 * time.Minute,
 	})
-	app.Use(recover.New(recover.Config{EnableStackTrace: true}))
+	app.Server().HeaderReceived = newBodyLimitHook(dependencies.Tokens)
+	app.Server().CloseOnShutdown = true
+
+	app.Use(newTelemetryMiddleware(serverMetrics), recover.New(recover.Config{EnableStackTrace: true, StackTraceHandler: logPanicStack}))
 	if options.ConfigureApp != nil {
 		options.ConfigureApp(app)
 	}
-	app.Use(rejectEncodedBody, setRequestDeadline, newAuthenticationMiddleware(dependencies.Tokens))
+	userLimiter := ratelimit.NewUserLimiter(dependencies.Config.UserRequestsPerMinute)
+	app.Use(setRequestDeadline, newAuthenticationMiddleware(dependencies.Tokens, userLimiter), checkBodyFormat)
 	app.Use("/auth", newClientMiddleware(dependencies.Config.TrustedProxies))
 	app.Get("/socket", websocket.New(hub.ServeSocket))
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))

@@ -6,8 +6,10 @@ import (
 	"strings"
 
 	"github.com/gofiber/fiber/v2"
+	"github.com/valyala/fasthttp"
 
 	"ropeline/server/internal/access"
+	"ropeline/server/internal/ratelimit"
 	"ropeline/server/internal/token"
 )
 
@@ -21,19 +23,28 @@ var (
 	publicPathPrefixes = []string{"/covers/", "/invitations/"}
 )
 
-// newAuthenticationMiddleware requires a bearer token on every path that is not listed as public.
-func newAuthenticationMiddleware(tokens token.Signer) fiber.Handler {
+// newAuthenticationMiddleware requires a bearer token on every path that is not listed as public,
+// and limits the request rate of the token's user.
+func newAuthenticationMiddleware(tokens token.Signer, userLimiter *ratelimit.UserLimiter) fiber.Handler {
 	return func(c *fiber.Ctx) error {
 		if isPublicPath(c.Path()) {
 			return c.Next()
 		}
-		actor, _, err := tokens.VerifyToken(strings.TrimPrefix(c.Get(fiber.HeaderAuthorization), "Bearer "))
+		actor, err := verifyBearerToken(tokens, &c.Request().Header)
 		if err != nil {
+			return err
+		}
+		if err := userLimiter.ConsumeRequest(actor.UserID); err != nil {
 			return err
 		}
 		c.SetUserContext(context.WithValue(c.UserContext(), actorKey{}, actor))
 		return c.Next()
 	}
+}
+
+func verifyBearerToken(tokens token.Signer, header *fasthttp.RequestHeader) (access.Actor, error) {
+	actor, _, err := tokens.VerifyToken(strings.TrimPrefix(string(header.Peek(fiber.HeaderAuthorization)), "Bearer "))
+	return actor, err
 }
 
 func isPublicPath(path string) bool {

@@ -6,20 +6,11 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 
-	"ropeline/server/internal/apierror"
 	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/validation"
 )
 
 const requestTimeout = 30 * time.Second
-
-// rejectEncodedBody exists because Fiber inflates a compressed body without applying BodyLimit.
-func rejectEncodedBody(c *fiber.Ctx) error {
-	if len(c.Request().Header.PeekAll(fiber.HeaderContentEncoding)) > 0 {
-		return apierror.New(openapi.ErrorCodeUnsupportedMediaType, "Content-Encoding is not supported on requests")
-	}
-	return c.Next()
-}
 
 // setRequestDeadline exists because Fiber never cancels a request's context.
 func setRequestDeadline(c *fiber.Ctx) error {

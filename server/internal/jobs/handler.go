@@ -11,10 +11,10 @@ import (
 
 // newTaskHandler runs job once per task. A server has at most one active and one waiting run of a
 // job, so a job that hangs on SMTP cannot occupy the workers that alerts need.
-func newTaskHandler(job Job) asynq.HandlerFunc {
+func (r Runner) newTaskHandler(serverContext context.Context, job Job) asynq.HandlerFunc {
 	var activeRun sync.Mutex
 	var hasWaitingRun atomic.Bool
-	return func(ctx context.Context, _ *asynq.Task) error {
+	return func(taskContext context.Context, _ *asynq.Task) error {
 		if hasWaitingRun.Swap(true) {
 			return nil
 		}
@@ -22,11 +22,28 @@ func newTaskHandler(job Job) asynq.HandlerFunc {
 		defer activeRun.Unlock()
 		hasWaitingRun.Store(false)
 
-		if err := job.Run(ctx); err != nil {
-			slog.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
-			// The next periodic run is the retry, so the task is neither retried nor archived.
-			return asynq.RevokeTask
+		// asynq cancels taskContext only after it has stopped waiting, too late for a job to save its progress.
+		ctx, cancel := context.WithCancel(taskContext)
+		defer cancel()
+		stopWatching := context.AfterFunc(serverContext, cancel)
+		defer stopWatching()
+
+		err := job.Run(ctx)
+		r.RecordRun(job.Name, err)
+		if err == nil {
+			return nil
 		}
-		return nil
+		if serverContext.Err() == nil {
+			slog.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
+		}
+		// The next periodic run is the retry, so the task is neither retried nor archived.
+		return asynq.RevokeTask
+	}
+}
+
+// logTaskPanic exists because asynq recovers a panic, and its own logger is off.
+func logTaskPanic(ctx context.Context, task *asynq.Task, err error) {
+	if asynq.IsPanicError(err) {
+		slog.ErrorContext(ctx, "job panicked", "job", task.Type(), "error", err)
 	}
 }

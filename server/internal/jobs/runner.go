@@ -21,6 +21,7 @@ const (
 	enqueueTimeout         = time.Second
 	runTimeout             = 5 * time.Minute
 	shutdownTimeout        = 5 * time.Second
+	connectTimeout         = 5 * time.Second
 	reconnectDelay         = time.Second
 )
 
@@ -30,6 +31,8 @@ type Runner struct {
 	QueueName   string
 	DatabaseURL string
 	Jobs        []Job
+	// RecordRun receives the result of each run.
+	RecordRun func(jobName string, err error)
 }
 
 // Run blocks until ctx ends and the workers have stopped.
@@ -37,7 +40,7 @@ func (r Runner) Run(ctx context.Context) error {
 	handlers := asynq.NewServeMux()
 	runRequests := map[string]chan struct{}{}
 	for _, job := range r.Jobs {
-		handlers.Handle(job.Name, newTaskHandler(job))
+		handlers.Handle(job.Name, r.newTaskHandler(ctx, job))
 		runRequests[job.Name] = make(chan struct{}, 1)
 	}
 	workers := asynq.NewServerFromRedisClient(r.Redis, asynq.Config{
@@ -45,6 +48,7 @@ func (r Runner) Run(ctx context.Context) error {
 		Queues:            map[string]int{r.QueueName: 1},
 		TaskCheckInterval: taskCheckInterval,
 		ShutdownTimeout:   shutdownTimeout,
+		ErrorHandler:      asynq.ErrorHandlerFunc(logTaskPanic),
 		// Failed enqueues and runs are logged here, in the server's own format.
 		LogLevel: asynq.FatalLevel,
 	})
@@ -90,7 +94,9 @@ func (r Runner) scheduleJob(ctx context.Context, job Job, runRequests <-chan str
 
 // relayRunRequests forwards PostgreSQL notifications until its connection fails or ctx ends.
 func (r Runner) relayRunRequests(ctx context.Context, runRequests map[string]chan struct{}) error {
-	connection, err := pgx.Connect(ctx, r.DatabaseURL)
+	connectContext, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
+	connection, err := pgx.Connect(connectContext, r.DatabaseURL)
 	if err != nil {
 		return err
 	}

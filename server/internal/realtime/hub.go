@@ -5,6 +5,7 @@ import (
 	"sync"
 
 	"github.com/gofiber/contrib/websocket"
+	"github.com/google/uuid"
 
 	"ropeline/server/internal/database"
 	"ropeline/server/internal/token"
@@ -12,33 +13,51 @@ import (
 
 // Hub holds this server's authenticated sockets and routes notices to them.
 type Hub struct {
-	db     *database.DB
-	tokens token.Signer
+	db             *database.DB
+	tokens         token.Signer
+	socketsPerUser int
 
 	mutex        sync.RWMutex
 	isSubscribed bool
 	clients      map[*client]struct{}
+	socketCounts map[uuid.UUID]int
 }
 
 // NewHub returns a Hub, which accepts sockets while Run has a subscription.
-func NewHub(db *database.DB, tokens token.Signer) *Hub {
-	return &Hub{db: db, tokens: tokens, clients: map[*client]struct{}{}}
+func NewHub(db *database.DB, tokens token.Signer, socketsPerUser int) *Hub {
+	return &Hub{
+		db: db, tokens: tokens, socketsPerUser: socketsPerUser,
+		clients: map[*client]struct{}{}, socketCounts: map[uuid.UUID]int{},
+	}
 }
 
-// addClient reports false when the hub has no subscription.
+// CountSockets returns the number of authenticated sockets.
+func (h *Hub) CountSockets() int {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	return len(h.clients)
+}
+
+// addClient reports false when the hub has no subscription, or the user has socketsPerUser sockets.
 func (h *Hub) addClient(added *client) bool {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	if h.isSubscribed {
-		h.clients[added] = struct{}{}
+	if !h.isSubscribed || h.socketCounts[added.actor.UserID] >= h.socketsPerUser {
+		return false
 	}
-	return h.isSubscribed
+	h.clients[added] = struct{}{}
+	h.socketCounts[added.actor.UserID]++
+	return true
 }
 
 func (h *Hub) removeClient(removed *client) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	delete(h.clients, removed)
+	h.socketCounts[removed.actor.UserID]--
+	if h.socketCounts[removed.actor.UserID] == 0 {
+		delete(h.socketCounts, removed.actor.UserID)
+	}
 }
 
 // setSubscribed returns the previous state. Losing the subscription closes every socket.
