@@ -74,10 +74,7 @@ export function Cover({
   );
 }
 
-/** The scrim keeps white text readable on any photo. */
 function CoverPhoto({uri}: {uri: string}) {
-  const {colors} = useAppTheme();
-  const gradientId = useId();
   return (
     <>
       <Image
@@ -85,16 +82,29 @@ function CoverPhoto({uri}: {uri: string}) {
         resizeMode="cover"
         style={StyleSheet.absoluteFill}
       />
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.coverScrim} stopOpacity={0.35} />
-            <Stop offset="1" stopColor={colors.coverScrim} stopOpacity={0.8} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <CoverScrim topOpacity={0.35} />
     </>
+  );
+}
+
+/** Keeps white text readable on any picture. */
+export function CoverScrim({topOpacity}: {topOpacity: number}) {
+  const {colors} = useAppTheme();
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop
+            offset="0"
+            stopColor={colors.coverScrim}
+            stopOpacity={topOpacity}
+          />
+          <Stop offset="1" stopColor={colors.coverScrim} stopOpacity={0.8} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
   );
 }
 

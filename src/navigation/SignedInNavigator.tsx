@@ -1,7 +1,10 @@
+import {CoverPhotoScreen} from '../screens/CoverPhoto/CoverPhotoScreen';
 import {EventFormScreen} from '../screens/EventForm/EventFormScreen';
 import {ActivityScreen} from '../screens/Activity/ActivityScreen';
 import {EventHomeScreen} from '../screens/EventHome/EventHomeScreen';
 import {EventsScreen} from '../screens/Events/EventsScreen';
+import {ListFormScreen} from '../screens/ListForm/ListFormScreen';
+import {PlanScreen} from '../screens/Plan/PlanScreen';
 import {ScannerScreen} from '../screens/Scanner/ScannerScreen';
 import {SearchScreen} from '../screens/Search/SearchScreen';
 import {GuestFormScreen} from '../screens/Guests/GuestFormScreen';
@@ -16,6 +19,8 @@ import {TeamScreen} from '../screens/Team/TeamScreen';
 import {ExportScreen} from '../screens/Export/ExportScreen';
 import {ImportScreen} from '../screens/Import/ImportScreen';
 import {SyncProblemsScreen} from '../screens/SyncProblems/SyncProblemsScreen';
+import {TierFormScreen} from '../screens/Tiers/TierFormScreen';
+import {TiersScreen} from '../screens/Tiers/TiersScreen';
 import {SCREEN_OPTIONS, Stack} from './stack';
 
 export function SignedInNavigator() {
@@ -39,6 +44,11 @@ export function SignedInNavigator() {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="CoverPhoto" component={CoverPhotoScreen} />
+      <Stack.Screen name="Tiers" component={TiersScreen} />
+      <Stack.Screen name="TierForm" component={TierFormScreen} />
+      <Stack.Screen name="ListForm" component={ListFormScreen} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,89 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type {PropsWithChildren} from 'react';
+import {AppText} from '../../components/AppText';
+import {IconAvatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Row} from '../../components/Flex';
+import {showToast} from '../../components/Toast';
+import {useServices} from '../../context/services';
+import type {Schemas} from '../../types/entities';
+import {formatMoney} from '../../utils/formatMoney';
+import {OutcomeNotice} from './OutcomeNotice';
+import type {UpgradeFlow} from './useUpgradeFlow';
+
+export function PendingUpgradeCard({children}: PropsWithChildren) {
+  return (
+    <Card>
+      <Row>
+        <IconAvatar icon={Hourglass} tone="warning" />
+        <AppText variant="title" role="heading">
+          Upgrade pending
+        </AppText>
+      </Row>
+      <AppText color="textSecondary">
+        The free limit stays until the fee is confirmed. Then it lifts on every
+        phone.
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+interface PendingUpgradeActionsProps {
+  flow: UpgradeFlow;
+  offer: Schemas['PlanOffer'] | undefined;
+}
+
+export function PendingUpgradeActions({
+  flow,
+  offer,
+}: PendingUpgradeActionsProps) {
+  return (
+    <>
+      <OutcomeNotice outcome={flow.outcome} />
+      {offer && <BillingContact offer={offer} />}
+      {flow.outcome?.kind !== 'store_unavailable' && (
+        <Button
+          label={flow.hasReceipt ? 'Confirm payment' : 'Restore purchase'}
+          isBusy={flow.isRestoring}
+          onPress={flow.restorePurchase}
+        />
+      )}
+      {!flow.hasReceipt && (
+        <Button
+          label="Cancel upgrade"
+          variant="secondary"
+          isBusy={flow.isCancelling}
+          onPress={flow.cancelUpgrade}
+        />
+      )}
+    </>
+  );
+}
+
+function BillingContact({offer}: {offer: Schemas['PlanOffer']}) {
+  const {clipboard} = useServices();
+
+  function copyContact() {
+    clipboard.copyText(offer.billing_contact);
+    showToast({tone: 'success', title: 'Copied'});
+  }
+
+  return (
+    <>
+      <AppText variant="small" color="textSecondary">
+        {`For help, or to pay the ${formatMoney(offer.fee, offer.fee_currency)} directly, contact:`}
+      </AppText>
+      <Button
+        label={offer.billing_contact}
+        aria-label={`Copy ${offer.billing_contact}`}
+        icon={Copy}
+        variant="tonal"
+        layout="compact"
+        onPress={copyContact}
+      />
+    </>
+  );
+}
