@@ -9,7 +9,7 @@ import {createFakeBilling} from './fakes/billing';
 import {ALERT_KINDS, createScriptedPush} from './fakes/pushService';
 
 const SERVER_PORT = 8080;
-const BILLING_OUTCOMES = ['confirm', 'decline', 'hang'] as const;
+const BILLING_OUTCOMES = ['confirm', 'decline', 'hang', 'unavailable'] as const;
 
 /** The development server runs on the host that served this bundle. */
 function getServerUrl() {

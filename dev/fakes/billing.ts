@@ -1,7 +1,7 @@
 import uuid from 'react-native-uuid';
 import type {Billing, Purchase} from '../../src/services/billing';
 
-export type BillingOutcome = 'confirm' | 'decline' | 'hang';
+export type BillingOutcome = 'confirm' | 'decline' | 'hang' | 'unavailable';
 
 export type FakeBilling = Billing & {setOutcome(outcome: BillingOutcome): void};
 
@@ -17,6 +17,9 @@ export function createFakeBilling(): FakeBilling {
     async purchaseFullPlan(eventId) {
       if (currentOutcome === 'decline') {
         return {status: 'declined'};
+      }
+      if (currentOutcome === 'unavailable') {
+        return {status: 'unavailable'};
       }
       const receipt = `fake-receipt:${eventId}:${uuid.v4()}`;
       const purchase = {eventId, receipt};

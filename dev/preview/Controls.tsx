@@ -89,7 +89,7 @@ function DeviceControls() {
               event.target.value as BillingOutcome,
             )
           }>
-          <Options values={['confirm', 'decline', 'hang']} />
+          <Options values={['confirm', 'decline', 'hang', 'unavailable']} />
         </select>
       </label>
       {ALERT_KINDS.map(kind => (

@@ -46,7 +46,7 @@ export function PendingUpgradeActions({
       {offer && <BillingContact offer={offer} />}
       {flow.outcome?.kind !== 'store_unavailable' && (
         <Button
-          label={flow.hasReceipt ? 'Confirm payment' : 'Restore purchase'}
+          label={flow.hasReceipt ? 'Send receipt' : 'Restore purchase'}
           isBusy={flow.isRestoring}
           onPress={flow.restorePurchase}
         />
