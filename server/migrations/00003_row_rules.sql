@@ -121,6 +121,8 @@ CREATE POLICY undo_own_or_as_manager ON check_ins FOR UPDATE
         OR (checked_in_by = get_user_id() AND event_id IN (SELECT get_event_ids('door'))))
     WITH CHECK (undone_at IS NOT NULL AND undone_by = get_user_id());
 
-ALTER TABLE applied_operations ENABLE ROW LEVEL SECURITY, ALTER user_id SET DEFAULT get_user_id();
+-- A guest's own RSVP has no user.
+ALTER TABLE applied_operations ENABLE ROW LEVEL SECURITY,
+    ALTER user_id SET DEFAULT coalesce(get_user_id(), '00000000-0000-0000-0000-000000000000');
 GRANT INSERT (event_id, op_id) ON applied_operations TO ropeline_app;
 CREATE POLICY insert_as_member ON applied_operations FOR INSERT WITH CHECK (get_member_role(event_id) IS NOT NULL);
