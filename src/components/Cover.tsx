@@ -2,7 +2,7 @@ import {useId} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import type {ViewProps} from 'react-native';
 import Svg, {Circle, Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
-import {COVER_PALETTES} from '../constants/colors';
+import {COVER_PALETTES, getCoverPalette} from '../constants/colors';
 import {useAppTheme} from '../constants/theme';
 import {useServices} from '../context/services';
 import type {Event} from '../types/entities';
@@ -31,10 +31,7 @@ export function Cover({
   ...viewProps
 }: CoverProps) {
   const {serverUrl} = useServices();
-  const paletteIndex = event
-    ? parseInt(event.id.slice(0, 8), 16) % COVER_PALETTES.length
-    : 0;
-  const palette = COVER_PALETTES[paletteIndex];
+  const palette = event ? getCoverPalette(event.id) : COVER_PALETTES[0];
   const gradientId = useId();
   return (
     <View

@@ -10,6 +10,7 @@ import {RADII, READABLE_WIDTH, SPACING} from '../constants/layout';
 import {useAppTheme, useToneColors} from '../constants/theme';
 import {joinDetails} from '../utils/formatText';
 import {AppText} from './AppText';
+import {Button} from './Button';
 import {useCardStyle} from './Card';
 import {Column, Row} from './Flex';
 
@@ -19,7 +20,11 @@ interface ToastContent {
   detail?: string;
 }
 
-export function showToast(content: ToastContent) {
+interface ToastOptions extends ToastContent {
+  action?: {label: string; onPress(): void};
+}
+
+export function showToast(content: ToastOptions) {
   ToastMessage.show({type: 'card', props: content});
   AccessibilityInfo.announceForAccessibility(
     joinDetails(content.title, content.detail),
@@ -66,8 +71,28 @@ export function ToastCard({
   );
 }
 
+function ActionToast({action, ...content}: ToastOptions) {
+  return (
+    <ToastCard {...content}>
+      {action && (
+        <Button
+          label={action.label}
+          variant="tonal"
+          layout="compact"
+          onPress={() => {
+            ToastMessage.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </ToastCard>
+  );
+}
+
 const TOAST_CONFIG: ToastConfig = {
-  card: ({props}: ToastConfigParams<ToastContent>) => <ToastCard {...props} />,
+  card: ({props}: ToastConfigParams<ToastOptions>) => (
+    <ActionToast {...props} />
+  ),
   // The library renders its default type, off screen, until the first toast.
   success: () => null,
 };

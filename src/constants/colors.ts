@@ -80,6 +80,13 @@ export const COVER_PALETTES = [
   {start: '#240A2E', end: '#9C2272', rings: '#FF9C8F'},
 ];
 
+/** The server draws the same cover on the guest's page. */
+export function getCoverPalette(eventId: string) {
+  return COVER_PALETTES[
+    parseInt(eventId.slice(0, 8), 16) % COVER_PALETTES.length
+  ];
+}
+
 export const SHADOWS = {
   card: '0 8px 24px rgba(31, 26, 23, 0.08)',
   floating: '0 8px 24px rgba(0, 0, 0, 0.22)',

@@ -17,6 +17,14 @@ export function getEventListKey(userId: string) {
   return `${getUserPrefix(userId)}events`;
 }
 
+export function getAlertPageKey(userId: string) {
+  return `${getUserPrefix(userId)}alerts/page`;
+}
+
+export function getHandledAlertsKey(userId: string) {
+  return `${getUserPrefix(userId)}alerts/handled`;
+}
+
 export function getOutboxPrefix(userId: string) {
   return `${getUserPrefix(userId)}outbox/`;
 }

@@ -17,6 +17,7 @@ import {useServices} from '../context/services';
 import {useSessionState} from '../context/session';
 import {useThemePreference} from '../context/themePreference';
 import {UserProvider} from '../context/UserProvider';
+import {AlertListener} from '../screens/Alerts/AlertListener';
 import {SignedInNavigator} from './SignedInNavigator';
 import {SignedOutNavigator} from './SignedOutNavigator';
 
@@ -47,6 +48,7 @@ function SessionScreens() {
       <ThemedContainer>
         <UndoProvider>
           <SignedInNavigator />
+          <AlertListener />
         </UndoProvider>
       </ThemedContainer>
     </UserProvider>

@@ -21,6 +21,9 @@ import {ImportScreen} from '../screens/Import/ImportScreen';
 import {SyncProblemsScreen} from '../screens/SyncProblems/SyncProblemsScreen';
 import {TierFormScreen} from '../screens/Tiers/TierFormScreen';
 import {TiersScreen} from '../screens/Tiers/TiersScreen';
+import {AlertsScreen} from '../screens/Alerts/AlertsScreen';
+import {InvitationScreen} from '../screens/Invitations/InvitationScreen';
+import {MailInvitationsScreen} from '../screens/Invitations/MailInvitationsScreen';
 import {SCREEN_OPTIONS, Stack} from './stack';
 
 export function SignedInNavigator() {
@@ -33,6 +36,9 @@ export function SignedInNavigator() {
       <Stack.Screen name="EventForm" component={EventFormScreen} />
       <Stack.Screen name="GuestList" component={GuestListScreen} />
       <Stack.Screen name="GuestForm" component={GuestFormScreen} />
+      <Stack.Screen name="Invitation" component={InvitationScreen} />
+      <Stack.Screen name="MailInvitations" component={MailInvitationsScreen} />
+      <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="Stats" component={StatsScreen} />
       <Stack.Screen name="Activity" component={ActivityScreen} />
       <Stack.Screen name="Team" component={TeamScreen} />
