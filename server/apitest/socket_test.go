@@ -2,8 +2,11 @@ package apitest
 
 import (
 	"testing"
+	"time"
 
+	"github.com/fasthttp/websocket"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ropeline/server/internal/openapi"
 )
@@ -22,4 +25,38 @@ func TestSocketClosesOnAnInvalidToken(t *testing.T) {
 	t.Parallel()
 
 	assert.Equal(t, 4401, newAnonymousClient(t).dialSocket().waitForCloseCode())
+}
+
+func TestSocketAnnouncesOnlyTheUsersEvents(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+	socket := owner.connectSocket()
+
+	createEvent(t).addGuest(0)
+	owner.applyOperations(buildOperation("guests.create", owner.buildGuestRow(0)))
+
+	assert.Equal(t, owner.eventID, waitForMessage[openapi.EventChangedMessage](socket).EventID)
+}
+
+func TestSocketClosesOnASecondClientMessage(t *testing.T) {
+	t.Parallel()
+	socket := signUp(t).connectSocket()
+
+	require.NoError(t, socket.connection.WriteJSON(jsonObject{"type": "authenticate"}))
+
+	assert.Equal(t, websocket.CloseNormalClosure, socket.waitForCloseCode())
+}
+
+func TestRedisOutageClosesSocketsWhileSyncKeepsWorking(t *testing.T) {
+	t.Parallel()
+	server := startServerWithSettings(t, map[string]string{})
+	owner := signUpOnServer(t, server, generateEmail()).createEvent(buildEventInput())
+	socket := owner.connectSocket()
+
+	server.Redis.SetError("simulated outage")
+	defer server.Redis.SetError("")
+
+	assert.Equal(t, websocket.CloseTryAgainLater, socket.waitForCloseCode())
+	owner.applyOperations(buildCheckInOperation(owner.addGuest(0).ID, time.Now()))
+	assert.Equal(t, 1, owner.getChanges(0).CheckedInHeadcount)
 }
