@@ -3,7 +3,13 @@ import path from 'node:path';
 
 /** The server uses this port, and the preview the next one. */
 const BASE_PORT = Number(process.env.E2E_PORT ?? 18080);
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference: the headless shell opens a context much faster. */
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const SERVER_URL = `http://127.0.0.1:${BASE_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${BASE_PORT + 1}`;
