@@ -46,5 +46,5 @@ function mayHaveThousandsSeparator(text: string, decimalCount: number) {
   if (decimalCount === 3 && /^\d+\.\d{3}$/.test(text)) {
     return false;
   }
-  return /^[1-9]\d{0,2}([.,\s]\d{3})+([.,]\d*)?$/.test(text);
+  return /^[1-9]\d*([.,\s]\d{3})+([.,]\d*)?$/.test(text);
 }

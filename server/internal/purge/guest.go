@@ -22,6 +22,7 @@ var guestPurgeStatements = []string{
 		AND NOT EXISTS (SELECT FROM check_ins c WHERE c.event_id = guests.event_id AND c.guest_id = guests.id)`,
 	"UPDATE guests SET name = " + anonymousName + ", note = '' WHERE event_id = ? AND id IN ?",
 	"DELETE FROM guest_contacts WHERE event_id = ? AND guest_id IN ?",
+	"DELETE FROM alerts WHERE event_id = ? AND guest_id IN ?",
 }
 
 func purgeGuests(tx *gorm.DB, eventID uuid.UUID) (int64, error) {
