@@ -1,3 +1,4 @@
+import {createUser} from '../support/server';
 import {expect, test} from '../support/test';
 import {captureScreen} from './captureScreen';
 
@@ -13,4 +14,29 @@ test('sign in and sign up', async ({openPhone}) => {
   await phone.tapButton('Sign up');
   await expect(phone.getText('Enter a name')).toBeVisible();
   await captureScreen(phone, 'auth/sign-up-errors');
+});
+
+test('forgot and reset password', async ({openPhone}) => {
+  const phone = await openPhone();
+  await phone.getField('Email').fill('kai@example.com');
+  await phone.tapButton('Forgot password?');
+  await captureScreen(phone, 'auth/forgot-password');
+
+  await phone.tapButton('Email me a code');
+  await phone.getField('Reset code').fill('ACDE 3467');
+  await phone.getField('New password').fill('a different passphrase');
+  await phone.tapButton('Save and sign in');
+  await expect(
+    phone.getText('That code is wrong or has expired'),
+  ).toBeVisible();
+  await captureScreen(phone, 'auth/reset-password');
+});
+
+test('expired session', async ({openPhone}) => {
+  const user = await createUser();
+  const phone = await openPhone({
+    user: {...user, session: {...user.session, token: 'expired'}},
+  });
+  await expect(phone.getText(/^You were signed out/)).toBeVisible();
+  await captureScreen(phone, 'auth/expired-session');
 });

@@ -12,6 +12,7 @@ export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   detail?: string;
+  maxDetailLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?(): void;
@@ -23,6 +24,7 @@ export function ListRow({
   title,
   titleColor,
   detail,
+  maxDetailLineCount,
   leading,
   trailing,
   onPress,
@@ -36,7 +38,10 @@ export function ListRow({
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="small" color="textSecondary">
+          <AppText
+            variant="small"
+            color="textSecondary"
+            numberOfLines={maxDetailLineCount}>
             {detail}
           </AppText>
         ) : null}

@@ -12,7 +12,8 @@ import {CardSegment} from './Card';
 const SCROLL_ANCHORING = {disabled: true};
 
 export interface Section<Item> {
-  title: string;
+  /** Only the first section may omit its title. */
+  title?: string;
   items: readonly Item[];
 }
 
@@ -39,8 +40,8 @@ export function SectionedList<Item extends {id: string}>({
   const refreshControlProps = useRefreshControlProps(onRefresh);
   const entries = useMemo(
     () =>
-      sections.flatMap(({title, items}) =>
-        items.length > 0 ? [title, ...items] : [],
+      sections.flatMap<Item | string>(({title, items}) =>
+        title && items.length > 0 ? [title, ...items] : items,
       ),
     [sections],
   );

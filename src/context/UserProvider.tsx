@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import type {PropsWithChildren} from 'react';
 import {AppState} from 'react-native';
+import {useProfileRefresh} from '../queries/profile';
 import {createSessionRenewal} from '../sync/sessionUpdates';
 import {createUserRuntime} from '../sync/userRuntime';
 import type {UserRuntime} from '../sync/userRuntime';
@@ -65,6 +66,7 @@ function useUserRuntime(userId: string) {
 function QueryRefresher() {
   const engine = useSyncEngine();
   const queryClient = useQueryClient();
+  useProfileRefresh();
   useEffect(
     () => engine.onRefresh(() => queryClient.invalidateQueries()),
     [engine, queryClient],

@@ -11,6 +11,12 @@ export const ASSIGNABLE_ROLES: readonly AssignableRole[] = [
   'promoter',
 ];
 
+export interface MemberValues {
+  email: string;
+  role: AssignableRole;
+  list_ids: string[];
+}
+
 /** Drops the ids that are not in `lists`: a list can be deleted while the form is open. */
 export function createMemberSchema(lists: readonly GuestList[]) {
   return v.pipe(

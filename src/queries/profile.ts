@@ -11,8 +11,8 @@ import type {Profile, Schemas} from '../types/entities';
 
 const PROFILE_KEY = ['profile'];
 
-/** The stored profile with the pending updates applied. It follows the server while mounted. */
-export function useLiveProfile(): Profile {
+/** Keeps the stored profile current when another device changes it. Mount it once. */
+export function useProfileRefresh() {
   const api = useApi();
   const sessionStore = useSessionStore();
   useQuery({
@@ -23,6 +23,10 @@ export function useLiveProfile(): Profile {
       return profile;
     },
   });
+}
+
+/** The stored profile with the pending updates applied. */
+export function useOptimisticProfile(): Profile {
   const pendingUpdates = useMutationState({
     filters: {mutationKey: PROFILE_KEY, status: 'pending'},
     select: mutation => mutation.state.variables,

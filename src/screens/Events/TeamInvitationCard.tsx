@@ -53,7 +53,7 @@ export function TeamInvitationCard({invitation}: {invitation: TeamInvitation}) {
           onPress={confirmDecline}
         />
         <Button
-          label="Enter join code"
+          label="Accept"
           layout="compact"
           flex={1}
           onPress={() => setIsSheetOpen(true)}

@@ -1,5 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Crown from 'lucide-react-native/icons/crown';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
 import {AppText} from '../../components/AppText';
 import {IconAvatar} from '../../components/Avatar';
 import {RowGroup} from '../../components/Card';
@@ -13,10 +17,10 @@ import {useIsOnline} from '../../sync/hooks';
 import type {Profile, Schemas} from '../../types/entities';
 
 const ALERT_SWITCHES = [
-  {field: 'notify_vip_arrival', title: 'VIP arrivals'},
-  {field: 'notify_new_guest', title: 'New guests'},
-  {field: 'notify_event_full', title: 'Event full'},
-  {field: 'notify_list_full', title: 'List full'},
+  {field: 'notify_vip_arrival', title: 'VIP arrivals', icon: Crown},
+  {field: 'notify_new_guest', title: 'New guests', icon: UserPlus},
+  {field: 'notify_event_full', title: 'Event full', icon: Users},
+  {field: 'notify_list_full', title: 'List full', icon: TriangleAlert},
 ] as const;
 
 export function NotificationSection({profile}: {profile: Profile}) {
@@ -36,15 +40,23 @@ export function NotificationSection({profile}: {profile: Profile}) {
       <RowGroup>
         <SwitchRow
           title="Notify me"
-          leading={<IconAvatar icon={profile.push_enabled ? Bell : BellOff} />}
+          leading={
+            <IconAvatar
+              icon={profile.push_enabled ? Bell : BellOff}
+              tone="primary"
+            />
+          }
           value={profile.push_enabled}
           isDisabled={!isOnline}
           onChange={value => saveSetting({push_enabled: value})}
         />
-        {ALERT_SWITCHES.map(({field, title}) => (
+      </RowGroup>
+      <RowGroup>
+        {ALERT_SWITCHES.map(({field, title, icon}) => (
           <SwitchRow
             key={field}
             title={title}
+            leading={<IconAvatar icon={icon} />}
             value={profile.push_enabled && profile[field]}
             isDisabled={!isOnline || !profile.push_enabled}
             onChange={value => saveSetting({[field]: value})}
@@ -52,9 +64,8 @@ export function NotificationSection({profile}: {profile: Profile}) {
         ))}
       </RowGroup>
       <AppText variant="small" color="textSecondary">
-        Alerts arrive while Ropeline is open. When it’s closed or offline, they
-        arrive the next time it syncs. Every alert also appears under Alerts,
-        whatever you choose here.
+        Alerts arrive while Ropeline is open, and otherwise the next time it
+        syncs. With or without a notification, you’ll find them under Alerts.
       </AppText>
     </>
   );

@@ -11,14 +11,14 @@ import {showFailureToast} from '../../components/Toast';
 import {useToneColors} from '../../constants/theme';
 import {useThemePreference} from '../../context/themePreference';
 import type {ScreenProps} from '../../navigation/routes';
-import {useLiveProfile} from '../../queries/profile';
+import {useOptimisticProfile} from '../../queries/profile';
 import {NotificationSection} from './NotificationSection';
 import {SignOutRow} from './SignOutRow';
 
 const THEME_LABELS = {system: 'System', light: 'Light', dark: 'Dark'};
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
-  const profile = useLiveProfile();
+  const profile = useOptimisticProfile();
   const avatarColors = useToneColors('primary');
   const {preference, savePreference} = useThemePreference();
   return (
@@ -28,6 +28,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         <ListRow
           title={profile.display_name}
           detail={profile.email}
+          maxDetailLineCount={1}
           leading={<Avatar name={profile.display_name} colors={avatarColors} />}
           onPress={() => navigation.navigate('DisplayName')}
         />

@@ -5,17 +5,15 @@ import {SaveFooter} from '../../components/forms/SaveFooter';
 import {ListRow} from '../../components/ListRow';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
-import {createMemberSchema} from '../../domain/team';
 import type {AssignableRole} from '../../domain/team';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import {useForm} from '../../hooks/useForm';
 import {useUpdateMembership} from '../../queries/team';
 import type {EventDetails, TeamMember} from '../../types/entities';
 import {JoinCodeCard} from './JoinCodeCard';
-import {getMemberName} from './labels';
 import {MemberAvatar} from './MemberRow';
 import {RemoveMemberButton} from './RemoveMemberButton';
-import {AssignedListsField, RoleField} from './RoleFields';
+import {RoleFields} from './RoleFields';
+import {useMemberForm} from './useMemberForm';
 
 interface EditMemberFormProps {
   details: EventDetails;
@@ -26,18 +24,16 @@ interface EditMemberFormProps {
 export function EditMemberForm({details, member}: EditMemberFormProps) {
   const navigation = useNavigation();
   const updateMembership = useUpdateMembership(member);
-  const form = useForm({
-    schema: createMemberSchema(details.lists),
-    initialValues: {
+  const form = useMemberForm(
+    details.lists,
+    {
       email: member.invited_email,
       role: member.role as AssignableRole,
       list_ids: member.list_ids,
     },
-    async onSubmit({role, list_ids}) {
-      await updateMembership.mutateAsync({role, list_ids});
-      closeForm();
-    },
-  });
+    ({role, list_ids}) =>
+      updateMembership.mutateAsync({role, list_ids}).then(closeForm),
+  );
   const allowLeaving = useDiscardGuard(form.isDirty);
 
   function closeForm() {
@@ -58,12 +54,8 @@ export function EditMemberForm({details, member}: EditMemberFormProps) {
       <OfflineNotice action="Changing the team" />
       <RowGroup>
         <ListRow
-          title={getMemberName(member)}
-          detail={
-            member.status === 'active'
-              ? member.invited_email
-              : 'Hasn’t joined yet'
-          }
+          title={member.display_name ?? 'Waiting to join'}
+          detail={member.invited_email}
           leading={<MemberAvatar member={member} />}
         />
       </RowGroup>
@@ -74,13 +66,7 @@ export function EditMemberForm({details, member}: EditMemberFormProps) {
           eventName={details.event.name}
         />
       )}
-      <RoleField {...form.getFieldProps('role')} />
-      {form.values.role === 'promoter' && (
-        <AssignedListsField
-          details={details}
-          {...form.getFieldProps('list_ids')}
-        />
-      )}
+      <RoleFields details={details} form={form} />
       <RemoveMemberButton member={member} onRemoved={closeForm} />
     </Screen>
   );

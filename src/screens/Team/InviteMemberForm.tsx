@@ -2,12 +2,11 @@ import {EmailField} from '../../components/forms/EmailField';
 import {SaveFooter} from '../../components/forms/SaveFooter';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
-import {createMemberSchema} from '../../domain/team';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import {useForm} from '../../hooks/useForm';
 import {useInviteMember} from '../../queries/team';
 import type {EventDetails, TeamMember} from '../../types/entities';
-import {AssignedListsField, RoleField} from './RoleFields';
+import {RoleFields} from './RoleFields';
+import {useMemberForm} from './useMemberForm';
 
 interface InviteMemberFormProps {
   details: EventDetails;
@@ -16,11 +15,11 @@ interface InviteMemberFormProps {
 
 export function InviteMemberForm({details, onInvited}: InviteMemberFormProps) {
   const inviteMember = useInviteMember(details.event.id);
-  const form = useForm({
-    schema: createMemberSchema(details.lists),
-    initialValues: {email: '', role: 'door', list_ids: []},
-    onSubmit: async values => onInvited(await inviteMember.mutateAsync(values)),
-  });
+  const form = useMemberForm(
+    details.lists,
+    {email: '', role: 'door', list_ids: []},
+    values => inviteMember.mutateAsync(values).then(onInvited),
+  );
   useDiscardGuard(form.isDirty);
 
   return (
@@ -36,13 +35,7 @@ export function InviteMemberForm({details, onInvited}: InviteMemberFormProps) {
         submitBehavior="blurAndSubmit"
         onSubmitEditing={undefined}
       />
-      <RoleField {...form.getFieldProps('role')} />
-      {form.values.role === 'promoter' && (
-        <AssignedListsField
-          details={details}
-          {...form.getFieldProps('list_ids')}
-        />
-      )}
+      <RoleFields details={details} form={form} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import {IconAvatar} from '../../components/Avatar';
 import {RowGroup} from '../../components/Card';
-import {Field, InlineError} from '../../components/forms/Field';
+import {Field} from '../../components/forms/Field';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {OptionRow} from '../../components/sheets/OptionSheet';
@@ -16,6 +16,7 @@ import {ROLE_LABELS} from '../../constants/labels';
 import {ASSIGNABLE_ROLES} from '../../domain/team';
 import type {AssignableRole} from '../../domain/team';
 import type {EventDetails} from '../../types/entities';
+import type {MemberForm} from './useMemberForm';
 
 const ROLE_OPTIONS = {
   manager: {icon: ClipboardList, detail: 'Runs lists, guests and stats'},
@@ -25,11 +26,30 @@ const ROLE_OPTIONS = {
 
 interface ControlProps<Value> {
   value: Value;
-  error?: string;
   onChange(value: Value): void;
 }
 
-export function RoleField({value, onChange}: ControlProps<AssignableRole>) {
+export function RoleFields({
+  details,
+  form,
+}: {
+  details: EventDetails;
+  form: MemberForm;
+}) {
+  return (
+    <>
+      <RoleField {...form.getFieldProps('role')} />
+      {form.values.role === 'promoter' && (
+        <AssignedListsField
+          details={details}
+          {...form.getFieldProps('list_ids')}
+        />
+      )}
+    </>
+  );
+}
+
+function RoleField({value, onChange}: ControlProps<AssignableRole>) {
   return (
     <Field label="Role">
       <RowGroup>
@@ -56,17 +76,14 @@ export function RoleField({value, onChange}: ControlProps<AssignableRole>) {
   );
 }
 
-/** The error precedes the rows, where it stays in view however many lists there are. */
-export function AssignedListsField({
+function AssignedListsField({
   details,
   value: listIds,
-  error,
   onChange,
 }: ControlProps<string[]> & {details: EventDetails}) {
   const navigation = useNavigation();
   return (
     <Field label="Their lists">
-      <InlineError message={error} />
       <RowGroup>
         {details.lists.map(({id, name}) => {
           const isAssigned = listIds.includes(id);

@@ -14,10 +14,6 @@ const MAIL_FAILURES: Partial<Record<MailStatus, string>> = {
     'The email couldn’t be sent. Share the code yourself, or send a new one.',
 };
 
-export function getMemberName(member: TeamMember) {
-  return member.display_name ?? member.invited_email;
-}
-
 /** `undefined` unless the join code could not be mailed. */
 export function describeMailFailure({mail_status}: TeamMember) {
   return mail_status ? MAIL_FAILURES[mail_status] : undefined;
@@ -32,6 +28,13 @@ export function describeExpiry(member: TeamMember, currentTime: number) {
   return isJoinCodeExpired(member, currentTime)
     ? 'Code expired'
     : `Expires ${moment(member.join_code_expires_at).from(currentTime)}`;
+}
+
+/** The second line of an invited member's row. */
+export function describeInvitation(member: TeamMember, currentTime: number) {
+  return describeMailFailure(member) && !isJoinCodeExpired(member, currentTime)
+    ? 'Email not sent'
+    : describeExpiry(member, currentTime);
 }
 
 /** The second line of an active member's row. */
