@@ -13,7 +13,8 @@ import (
 )
 
 const (
-	workerCount = 8
+	// One active and one waiting run, so that no job waits for a worker that another job holds.
+	workersPerJob = 2
 	// The default of 1 s would delay an arrival alert by up to 1.4 s.
 	taskCheckInterval = 100 * time.Millisecond
 	// Run requests for one job coalesce into at most one task per minimumEnqueueInterval.
@@ -44,7 +45,7 @@ func (r Runner) Run(ctx context.Context) error {
 		runRequests[job.Name] = make(chan struct{}, 1)
 	}
 	workers := asynq.NewServerFromRedisClient(r.Redis, asynq.Config{
-		Concurrency:       workerCount,
+		Concurrency:       workersPerJob * len(r.Jobs),
 		Queues:            map[string]int{r.QueueName: 1},
 		TaskCheckInterval: taskCheckInterval,
 		ShutdownTimeout:   shutdownTimeout,
