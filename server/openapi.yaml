@@ -729,8 +729,9 @@ paths:
         - name: sheet
           in: query
           description: The name of an XLSX sheet. By default, the first visible sheet that has cells.
-          schema: {type: string}
+          schema: {type: string, maxLength: 255}
           x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags: {validate: 'max=255,nonul,utf8'}
       requestBody:
         required: true
         content:
@@ -892,7 +893,7 @@ components:
       description: At most 72 bytes of UTF-8, the limit of bcrypt.
       type: string
       minLength: 8
-      x-oapi-codegen-extra-tags: {validate: 'required,min=8,max_bytes=72'}
+      x-oapi-codegen-extra-tags: {validate: 'required,min=8,max_bytes=72,nonul'}
     Password:
       description: A password to verify. bcrypt would ignore whatever follows 72 bytes.
       type: string
@@ -1108,7 +1109,7 @@ components:
     # Events, tiers and lists
     EventInput:
       type: object
-      required: [name, starts_at, capacity, ticket_price, cost, ends_at, time_zone, venue, currency]
+      required: [name, starts_at, capacity, ticket_price, cost, ends_at, time_zone, currency]
       properties:
         name: {$ref: '#/components/schemas/Name'}
         starts_at: {$ref: '#/components/schemas/Timestamp'}
@@ -1127,7 +1128,12 @@ components:
             description: An IANA zone name.,
             x-oapi-codegen-extra-tags: {validate: 'required,max=64,timezone'},
           }
-        venue: {type: string, maxLength: 200, x-oapi-codegen-extra-tags: {validate: 'max=200,nonul'}}
+        venue:
+          type: string
+          maxLength: 200
+          default: ''
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags: {validate: 'max=200,nonul'}
         currency:
           {
             type: string,

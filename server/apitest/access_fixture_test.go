@@ -52,7 +52,7 @@ func newAccessScenario(t *testing.T, callerKind string) accessScenario {
 func newAccessScenarioOwnedBy(user *apiClient, callerKind string) accessScenario {
 	user.t.Helper()
 	input := buildEventInput()
-	input.TicketPrice, input.Cost = "731.4159", "862.7182"
+	input.Venue, input.TicketPrice, input.Cost = "Private venue", "731.4159", "862.7182"
 	owner := user.createEvent(input)
 	invitation := owner.inviteAddress(generateEmail())
 	caller := createCaller(owner, callerKind, invitation.InvitedEmail)

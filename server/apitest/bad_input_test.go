@@ -134,6 +134,15 @@ func TestEveryIDOfAnotherEventIsRefused(t *testing.T) {
 	}
 }
 
+func TestListAndQRCodeOfAnotherEventAreNotFound(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+	foreign := owner.createEvent(buildEventInput())
+
+	owner.post(owner.getPath("/invitation-mailings"), jsonObject{"list_id": foreign.mainListID}).requireStatus(http.StatusNotFound)
+	owner.post(owner.getPath("/check-ins"), jsonObject{"qr_code": foreign.addGuest(0).QrCode}).requireStatus(http.StatusNotFound)
+}
+
 func TestRandomlyMutatedBodiesCauseNoServerError(t *testing.T) {
 	t.Parallel()
 	fragments := []string{"", "0", "9", "-", " ", `\u0000`, `\ud800`, `\r\n`, "\xff", "null", "'", "%", "?", "@", "\u202e", "😀", `"`, "99999999999"}

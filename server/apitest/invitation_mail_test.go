@@ -164,6 +164,5 @@ func TestPromoterMailsOnlyTheirOwnLists(t *testing.T) {
 
 	promoter.mailGuest(owner.addGuestRow(row)).requireError(http.StatusNotFound, openapi.ErrorCodeNotFound)
 	assert.Equal(t, 1, promoter.mailMainList())
-	promoter.mainListID = row.ListID
-	assert.Zero(t, promoter.mailMainList())
+	promoter.post(owner.getPath("/invitation-mailings"), jsonObject{"list_id": row.ListID}).requireError(http.StatusNotFound, openapi.ErrorCodeNotFound)
 }

@@ -66,11 +66,13 @@ func checkBodyFormat(c *fiber.Ctx) error {
 	if len(c.Request().Header.PeekAll(fiber.HeaderContentEncoding)) > 0 {
 		return apierror.New(openapi.ErrorCodeUnsupportedMediaType, "Content-Encoding is not supported on requests")
 	}
+	expectedType := getBodyRule(c.Path()).mediaType
 	if len(c.Request().Body()) == 0 {
+		// Clients give an empty body any type. A route that needs a body fails to decode it.
+		c.Request().Header.SetContentType(expectedType)
 		return c.Next()
 	}
-	mediaType, _, _ := strings.Cut(c.Get(fiber.HeaderContentType), ";")
-	if expectedType := getBodyRule(c.Path()).mediaType; !strings.EqualFold(mediaType, expectedType) {
+	if mediaType, _, _ := strings.Cut(c.Get(fiber.HeaderContentType), ";"); !strings.EqualFold(mediaType, expectedType) {
 		return apierror.New(openapi.ErrorCodeUnsupportedMediaType, "Content-Type is %.64q, expected %s", mediaType, expectedType)
 	}
 	return c.Next()

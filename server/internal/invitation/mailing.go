@@ -63,6 +63,10 @@ func (s Service) mailGuest(ctx context.Context, request database.EventRequest, g
 func (s Service) mailList(ctx context.Context, request database.EventRequest, listID uuid.UUID) (int, error) {
 	var candidates []guestContact
 	err := s.DB.ReadEvent(ctx, request, func(tx *gorm.DB) error {
+		list := tx.Raw("SELECT id FROM guest_lists WHERE event_id = ? AND id = ? AND replacement_id IS NULL", request.EventID, listID)
+		if err := list.Row().Scan(&listID); err != nil {
+			return err
+		}
 		return selectContacts(tx, request.EventID).
 			Where("g.list_id = ? AND c.contact IS NOT NULL", listID).Where(notInvitedCondition).Find(&candidates).Error
 	})

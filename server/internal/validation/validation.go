@@ -9,6 +9,7 @@ import (
 	"strings"
 	"time"
 	_ "time/tzdata" // The timezone rule must not depend on the host's zone files.
+	"unicode/utf8"
 
 	"github.com/go-playground/validator/v10"
 	"github.com/go-playground/validator/v10/non-standard/validators"
@@ -64,6 +65,7 @@ func newValidator() *validator.Validate {
 		"notblank": validators.NotBlank,
 		// PostgreSQL cannot store U+0000 in text.
 		"nonul": func(field validator.FieldLevel) bool { return !strings.ContainsRune(field.Field().String(), 0) },
+		"utf8":  func(field validator.FieldLevel) bool { return utf8.ValidString(field.Field().String()) },
 		"money": func(field validator.FieldLevel) bool { return moneyPattern.MatchString(field.Field().String()) },
 		"padded_email": func(field validator.FieldLevel) bool {
 			return instance.Var(strings.TrimSpace(field.Field().String()), "email") == nil
