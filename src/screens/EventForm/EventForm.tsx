@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {AppText} from '../../components/AppText';
 import {SaveFooter} from '../../components/forms/SaveFooter';
 import {TextField} from '../../components/forms/TextField';
@@ -10,6 +9,7 @@ import {getDecimalCount} from '../../domain/currency';
 import {createEventSchema} from '../../domain/eventForm';
 import type {EventFormValues} from '../../domain/eventForm';
 import {hasPermission} from '../../domain/permissions';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
 import type {EventDetails, Schemas} from '../../types/entities';
@@ -26,7 +26,7 @@ interface EventFormProps {
 }
 
 export function EventForm({details, initialValues, saveEvent}: EventFormProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const form = useForm({
     schema: createEventSchema(details?.lists ?? []),
     initialValues,
@@ -34,7 +34,7 @@ export function EventForm({details, initialValues, saveEvent}: EventFormProps) {
     async onSubmit(input) {
       await saveEvent(input);
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     },
   });
   const allowLeaving = useDiscardGuard(form.isDirty);

@@ -1,6 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {useState} from 'react';
+import {Button} from '../../components/Button';
 import {RowGroup} from '../../components/Card';
 import {Chip, ChipRow} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
@@ -8,6 +9,8 @@ import {SectionHeader} from '../../components/SectionHeader';
 import type {EventSummary} from '../../types/entities';
 import {EventRow, FeaturedEventCard} from './EventCards';
 import {useEventSections} from './useEventSections';
+
+const PAGE_SIZE = 25;
 
 type Summaries = readonly EventSummary[];
 
@@ -81,11 +84,22 @@ function PastEvents({summaries}: {summaries: Summaries}) {
 }
 
 function EventRows({summaries}: {summaries: Summaries}) {
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   return (
-    <RowGroup>
-      {summaries.map(summary => (
-        <EventRow key={summary.event.id} summary={summary} />
-      ))}
-    </RowGroup>
+    <>
+      <RowGroup>
+        {summaries.slice(0, rowCount).map(summary => (
+          <EventRow key={summary.event.id} summary={summary} />
+        ))}
+      </RowGroup>
+      {summaries.length > rowCount && (
+        <Button
+          label="Show more"
+          variant="text"
+          layout="compact"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </>
   );
 }

@@ -9,6 +9,7 @@ import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import {getRemainingListCapacity} from '../../domain/capacity';
 import {createListSchema, MAX_LIST_COUNT} from '../../domain/groupForms';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
 import type {ScreenProps} from '../../navigation/routes';
@@ -35,6 +36,7 @@ interface ListFormProps {
 
 function ListForm({view, listId, title}: ListFormProps) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const {event, lists} = view.details;
   // Read once, so that the form outlasts the list's deletion.
   const [list] = useState(() => lists.find(({id}) => id === listId));
@@ -49,7 +51,7 @@ function ListForm({view, listId, title}: ListFormProps) {
     async onSubmit(input) {
       await saveList.mutateAsync({...input, listId});
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     },
   });
   const allowLeaving = useDiscardGuard(form.isDirty);

@@ -7,9 +7,9 @@ import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/Toast';
 import {newPasswordSchema, passwordSchema} from '../../domain/fieldSchemas';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
-import type {ScreenProps} from '../../navigation/routes';
 import {useChangePassword} from '../../queries/account';
 
 const changePasswordSchema = v.pipe(
@@ -28,9 +28,8 @@ const changePasswordSchema = v.pipe(
   ),
 );
 
-export function ChangePasswordScreen({
-  navigation,
-}: ScreenProps<'ChangePassword'>) {
+export function ChangePasswordScreen() {
+  const closeScreen = useCloseScreen();
   const changePassword = useChangePassword();
   const form = useForm({
     schema: changePasswordSchema,
@@ -43,7 +42,7 @@ export function ChangePasswordScreen({
     async onSubmit({current_password, new_password}) {
       await changePassword.mutateAsync({current_password, new_password});
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
       showToast({tone: 'success', title: 'Password changed'});
     },
   });

@@ -5,14 +5,15 @@ import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import {useProfile} from '../../context/session';
 import {nameSchema} from '../../domain/fieldSchemas';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
-import type {ScreenProps} from '../../navigation/routes';
 import {useUpdateProfile} from '../../queries/profile';
 
 const displayNameSchema = v.object({display_name: nameSchema});
 
-export function DisplayNameScreen({navigation}: ScreenProps<'DisplayName'>) {
+export function DisplayNameScreen() {
+  const closeScreen = useCloseScreen();
   const {display_name} = useProfile();
   const updateProfile = useUpdateProfile();
   const form = useForm({
@@ -21,7 +22,7 @@ export function DisplayNameScreen({navigation}: ScreenProps<'DisplayName'>) {
     async onSubmit(update) {
       await updateProfile.mutateAsync(update);
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     },
   });
   const allowLeaving = useDiscardGuard(form.isDirty);

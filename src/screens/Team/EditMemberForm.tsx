@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../components/Button';
 import {RowGroup} from '../../components/Card';
 import {SaveFooter} from '../../components/forms/SaveFooter';
@@ -6,6 +5,7 @@ import {ListRow} from '../../components/ListRow';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import type {AssignableRole} from '../../domain/team';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useUpdateMembership} from '../../queries/team';
 import type {EventDetails, TeamMember} from '../../types/entities';
@@ -22,7 +22,7 @@ interface EditMemberFormProps {
 }
 
 export function EditMemberForm({details, member}: EditMemberFormProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const updateMembership = useUpdateMembership(member);
   const form = useMemberForm(
     details.lists,
@@ -38,7 +38,7 @@ export function EditMemberForm({details, member}: EditMemberFormProps) {
 
   function closeForm() {
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {RowGroup} from '../../components/Card';
 import {DeleteGroupButton} from '../../components/DeleteGroupButton';
@@ -10,6 +9,7 @@ import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import {TIER_PALETTE} from '../../constants/tierPalette';
 import {tierSchema} from '../../domain/groupForms';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
 import type {ScreenProps} from '../../navigation/routes';
@@ -38,7 +38,7 @@ interface TierFormProps {
 }
 
 function TierForm({view, tierId, title}: TierFormProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const {event, tiers} = view.details;
   // Read once, so that the form outlasts the tier's deletion.
   const [tier] = useState(() => tiers.find(({id}) => id === tierId));
@@ -55,7 +55,7 @@ function TierForm({view, tierId, title}: TierFormProps) {
 
   function leaveScreen() {
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
