@@ -65,7 +65,7 @@ test('tiers at their limits', async ({openPhone}) => {
   const event = await createEvent();
   for (let index = 0; index < 16; index++) {
     await event.owner.api.post(`${event.path}/tiers`, {
-      name: LONGEST_NAME.slice(0, 80 - index),
+      name: `Table ${index + 1}: ${LONGEST_NAME}`.slice(0, 80),
       color: '#1F9D55',
       icon: 'heart',
     });
@@ -74,7 +74,7 @@ test('tiers at their limits', async ({openPhone}) => {
   await openMenuItem(phone, 'Tiers');
   await phone.setOffline(true);
   await captureScreen(phone, 'tiers/limit-offline');
-  await phone.tapButton(new RegExp(LONGEST_NAME));
+  await phone.tapButton(/^Table 1:/);
   await phone.tapButton('Save');
   await captureScreen(phone, 'tiers/longest-failed');
 });

@@ -1,6 +1,9 @@
 import type {AxiosInstance} from 'axios';
 import type {Schemas} from '../types/entities';
 
+/** Above the server's 30 s deadline, because a deletion can move 100,000 guests. */
+export const GROUP_DELETION_TIMEOUT_MS = 35_000;
+
 /** Without `listId`, creates a list. */
 export async function saveList(
   api: AxiosInstance,
@@ -18,5 +21,6 @@ export async function deleteList(
 ) {
   await api.delete(`/events/${eventId}/lists/${listId}`, {
     params: {replacement_id: replacementId},
+    timeout: GROUP_DELETION_TIMEOUT_MS,
   });
 }

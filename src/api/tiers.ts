@@ -1,5 +1,6 @@
 import type {AxiosInstance} from 'axios';
 import type {Schemas} from '../types/entities';
+import {GROUP_DELETION_TIMEOUT_MS} from './lists';
 
 /** Without `tierId`, creates a tier. */
 export async function saveTier(
@@ -18,5 +19,6 @@ export async function deleteTier(
 ) {
   await api.delete(`/events/${eventId}/tiers/${tierId}`, {
     params: {replacement_id: replacementId},
+    timeout: GROUP_DELETION_TIMEOUT_MS,
   });
 }

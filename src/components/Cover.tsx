@@ -72,6 +72,7 @@ export function Cover({
 }
 
 function CoverPhoto({uri}: {uri: string}) {
+  const {colors} = useAppTheme();
   return (
     <>
       <Image
@@ -79,25 +80,34 @@ function CoverPhoto({uri}: {uri: string}) {
         resizeMode="cover"
         style={StyleSheet.absoluteFill}
       />
-      <CoverScrim topOpacity={0.35} />
+      <CoverScrim
+        color={colors.coverScrim}
+        topOpacity={0.35}
+        bottomOpacity={0.8}
+      />
     </>
   );
 }
 
+interface CoverScrimProps {
+  color: string;
+  topOpacity: number;
+  bottomOpacity: number;
+}
+
 /** Keeps white text readable on any picture. */
-export function CoverScrim({topOpacity}: {topOpacity: number}) {
-  const {colors} = useAppTheme();
+export function CoverScrim({
+  color,
+  topOpacity,
+  bottomOpacity,
+}: CoverScrimProps) {
   const gradientId = useId();
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop
-            offset="0"
-            stopColor={colors.coverScrim}
-            stopOpacity={topOpacity}
-          />
-          <Stop offset="1" stopColor={colors.coverScrim} stopOpacity={0.8} />
+          <Stop offset="0" stopColor={color} stopOpacity={topOpacity} />
+          <Stop offset="1" stopColor={color} stopOpacity={bottomOpacity} />
         </LinearGradient>
       </Defs>
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

@@ -20,6 +20,7 @@ interface DeleteGroupProps {
   noun: 'tier' | 'list';
   name: string;
   listedCount: number;
+  hint?: string;
   /** The event's other tiers or lists. A `warning` shows while its option is selected. */
   replacements: readonly (Option<string> & {warning?: string})[];
   onDelete(replacementId: string): Promise<unknown>;
@@ -61,7 +62,12 @@ export function DeleteGroupButton(props: DeleteGroupProps) {
   );
 }
 
-function DeletionForm({listedCount, replacements, onDelete}: DeleteGroupProps) {
+function DeletionForm({
+  listedCount,
+  hint,
+  replacements,
+  onDelete,
+}: DeleteGroupProps) {
   const form = useForm({
     schema: deletionSchema,
     initialValues: {replacementId: replacements[0].value},
@@ -79,6 +85,7 @@ function DeletionForm({listedCount, replacements, onDelete}: DeleteGroupProps) {
       </AppText>
       <SelectField
         label="Move guests to"
+        hint={hint}
         options={replacements}
         {...form.getFieldProps('replacementId')}
       />

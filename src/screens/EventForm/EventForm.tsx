@@ -39,6 +39,11 @@ export function EventForm({details, initialValues, saveEvent}: EventFormProps) {
   });
   const allowLeaving = useDiscardGuard(form.isDirty);
   const {currency} = form.values;
+  const startError = form.getFieldProps('starts_at').error;
+  const endError = form.getFieldProps('ends_at').error;
+  // A picker takes no focus, so its own error is not scrolled into view.
+  const submitError =
+    startError || endError ? 'Check the start and end times' : form.submitError;
 
   return (
     <Screen
@@ -50,7 +55,10 @@ export function EventForm({details, initialValues, saveEvent}: EventFormProps) {
         )
       }
       footer={
-        <SaveFooter label={details ? 'Save' : 'Create event'} form={form} />
+        <SaveFooter
+          label={details ? 'Save' : 'Create event'}
+          form={{...form, submitError}}
+        />
       }>
       <OfflineNotice action="Saving an event" />
       <TextField
@@ -74,8 +82,8 @@ export function EventForm({details, initialValues, saveEvent}: EventFormProps) {
       <SectionHeader title="When" />
       <ScheduleFields
         schedule={form.values}
-        startError={form.getFieldProps('starts_at').error}
-        endError={form.getFieldProps('ends_at').error}
+        startError={startError}
+        endError={endError}
         onChange={changes => form.setValues({...form.values, ...changes})}
       />
       <SectionHeader title="Money" />

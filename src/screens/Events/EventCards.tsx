@@ -5,7 +5,6 @@ import {Badge, RoleBadge} from '../../components/Badge';
 import {useCardStyle} from '../../components/Card';
 import {Cover} from '../../components/Cover';
 import {Column, Row} from '../../components/Flex';
-import {ListRow} from '../../components/ListRow';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Touchable} from '../../components/Touchable';
 import {DARK_COLORS} from '../../constants/colors';
@@ -75,16 +74,9 @@ export function EventRow({summary}: {summary: EventSummary}) {
   const isThisYear =
     formatStart('YYYY') === formatInZone(currentTime, event.time_zone, 'YYYY');
   return (
-    <ListRow
-      title={event.name}
-      detail={joinDetails(
-        !isThisYear && formatStart('YYYY'),
-        formatStart('ddd, HH:mm'),
-        event.venue,
-      )}
-      hasChevron={false}
-      onPress={() => navigation.navigate('EventHome', {eventId: event.id})}
-      leading={
+    <Touchable
+      onPress={() => navigation.navigate('EventHome', {eventId: event.id})}>
+      <Row style={styles.row}>
         <Cover event={event} isSubdued style={styles.date}>
           <AppText variant="caption" color="onCover" allowFontScaling={false}>
             {formatStart('MMM').toUpperCase()}
@@ -93,16 +85,28 @@ export function EventRow({summary}: {summary: EventSummary}) {
             {formatStart('D')}
           </AppText>
         </Cover>
-      }
-      trailing={
-        <Column gap={2} style={styles.attendance}>
-          <AppText variant="bodyBold" isTabular>
-            {formatAttendance(summary)}
-          </AppText>
-          <RoleBadge memberRole={role} />
-        </Column>
-      }
-    />
+        <Row flex={1} gap={4} style={styles.rowContent}>
+          <Column gap={0} style={styles.description}>
+            <AppText variant="bodyBold" numberOfLines={2}>
+              {event.name}
+            </AppText>
+            <AppText variant="small" color="textSecondary" numberOfLines={1}>
+              {joinDetails(
+                !isThisYear && formatStart('YYYY'),
+                formatStart('ddd, HH:mm'),
+                event.venue,
+              )}
+            </AppText>
+          </Column>
+          <Column gap={2} style={styles.attendance}>
+            <AppText variant="bodyBold" isTabular>
+              {formatAttendance(summary)}
+            </AppText>
+            <RoleBadge memberRole={role} />
+          </Column>
+        </Row>
+      </Row>
+    </Touchable>
   );
 }
 
@@ -126,5 +130,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  row: {paddingVertical: SPACING.gap},
+  // A long count wraps below the name instead of narrowing it.
+  rowContent: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  description: {flexGrow: 1, flexBasis: 110},
   attendance: {alignItems: 'flex-end'},
 });

@@ -86,7 +86,7 @@ function ListForm({view, listId, title}: ListFormProps) {
       )}
       <TextField
         label="Name"
-        hint="For a promoter, the press or the crew, say."
+        placeholder="Press, crew, a promoter…"
         autoFocus={!listId}
         autoComplete="off"
         {...form.getTextFieldProps('name', 'capacity')}
@@ -137,6 +137,7 @@ function DeleteListButton({view, list, onDeleted}: DeleteListButtonProps) {
   return (
     <DeleteGroupButton
       noun="list"
+      hint="Promoters of that list will see them."
       name={list.name}
       listedCount={listedCount}
       replacements={replacements}

@@ -1,12 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {PropsWithChildren} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Cover, CoverScrim} from '../../components/Cover';
 import {Column, Row} from '../../components/Flex';
 import {Icon} from '../../components/Icon';
+import {COVER_PALETTES} from '../../constants/colors';
 import {RADII, SPACING} from '../../constants/layout';
 
+const BACKGROUND_COLOR = COVER_PALETTES[0].start;
 const BENEFITS = [
   'No limit on guests',
   'Your whole team gets it',
@@ -18,8 +20,10 @@ export function FullPlanCard({
   children,
 }: PropsWithChildren<{subtitle: string}>) {
   return (
-    <Cover style={styles.card}>
-      <CoverScrim topOpacity={0.1} />
+    <View style={styles.card}>
+      <Cover style={styles.artwork}>
+        <CoverScrim color={BACKGROUND_COLOR} topOpacity={0} bottomOpacity={1} />
+      </Cover>
       <Column gap={10} style={styles.content}>
         <Column gap={2}>
           <AppText variant="headline" color="onCover" role="heading">
@@ -37,12 +41,17 @@ export function FullPlanCard({
         ))}
         {children ? <Column style={styles.actions}>{children}</Column> : null}
       </Column>
-    </Cover>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {borderRadius: RADII.cover},
+  card: {
+    borderRadius: RADII.cover,
+    overflow: 'hidden',
+    backgroundColor: BACKGROUND_COLOR,
+  },
+  artwork: {position: 'absolute', width: '100%', height: 200},
   content: {padding: SPACING.gutter, paddingTop: 104},
   actions: {marginTop: 10},
 });

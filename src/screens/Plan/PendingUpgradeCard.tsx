@@ -40,11 +40,14 @@ export function PendingUpgradeActions({
   flow,
   offer,
 }: PendingUpgradeActionsProps) {
+  const isStoreUnavailable = flow.outcome?.kind === 'store_unavailable';
   return (
     <>
       <OutcomeNotice outcome={flow.outcome} />
-      {offer && <BillingContact offer={offer} />}
-      {flow.outcome?.kind !== 'store_unavailable' && (
+      {offer && (
+        <BillingContact offer={offer} isStoreUnavailable={isStoreUnavailable} />
+      )}
+      {!isStoreUnavailable && (
         <Button
           label={flow.hasReceipt ? 'Send receipt' : 'Restore purchase'}
           isBusy={flow.isRestoring}
@@ -63,8 +66,14 @@ export function PendingUpgradeActions({
   );
 }
 
-function BillingContact({offer}: {offer: Schemas['PlanOffer']}) {
+interface BillingContactProps {
+  offer: Schemas['PlanOffer'];
+  isStoreUnavailable: boolean;
+}
+
+function BillingContact({offer, isStoreUnavailable}: BillingContactProps) {
   const {clipboard} = useServices();
+  const fee = formatMoney(offer.fee, offer.fee_currency);
 
   function copyContact() {
     clipboard.copyText(offer.billing_contact);
@@ -74,7 +83,9 @@ function BillingContact({offer}: {offer: Schemas['PlanOffer']}) {
   return (
     <>
       <AppText variant="small" color="textSecondary">
-        {`For help, or to pay the ${formatMoney(offer.fee, offer.fee_currency)} directly, contact:`}
+        {isStoreUnavailable
+          ? `To pay the ${fee}, send the event’s name to:`
+          : `For help with the ${fee} fee, contact:`}
       </AppText>
       <Button
         label={offer.billing_contact}

@@ -9,8 +9,8 @@ import type {Tier} from '../../types/entities';
 export function TierPreview({tier}: {tier: Omit<Tier, 'id'>}) {
   return (
     <Card>
-      <Row isSpread>
-        <AppText variant="small" color="textSecondary" style={styles.label}>
+      <Row isSpread style={styles.row}>
+        <AppText variant="small" color="textSecondary">
           At the door
         </AppText>
         <TierBadge
@@ -23,5 +23,5 @@ export function TierPreview({tier}: {tier: Omit<Tier, 'id'>}) {
 }
 
 const styles = StyleSheet.create({
-  label: {flexShrink: 0},
+  row: {flexWrap: 'wrap'},
 });
