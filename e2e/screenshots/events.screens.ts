@@ -29,3 +29,13 @@ test('home as promoter before doors', async ({openPhone}) => {
   await expect(phone.getText('RSVPs')).toBeVisible();
   await captureScreen(phone, 'event-home/promoter');
 });
+
+test('home as door staff, offline', async ({openPhone}) => {
+  const phone = await openPhone({
+    user: await signInSampleUser('door'),
+    event: {name: 'Ember Nights'},
+  });
+  await phone.setOffline(true);
+  await expect(phone.getText(/^Offline/)).toBeVisible();
+  await captureScreen(phone, 'event-home/door-offline');
+});

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type {PropsWithChildren, ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 import {RADII, SPACING} from '../constants/layout';
@@ -49,9 +49,13 @@ export function Chip({
 }
 
 /** Chips that scroll sideways into the screen's gutters. It works inside a sheet. */
-export function ChipRow({children}: PropsWithChildren) {
+export function ChipRow({
+  ref,
+  children,
+}: PropsWithChildren<{ref?: Ref<ScrollView>}>) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"

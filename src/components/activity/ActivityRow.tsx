@@ -40,6 +40,7 @@ export function ActivityRow({details, entry, onPress}: ActivityRowProps) {
 function EntrySummary({details, entry}: ActivityRowProps) {
   const {guest, checkIn, time, flags} = entry;
   const timeZone = details.event.time_zone;
+  const tier = getTier(details, guest.tier_id);
   const color = checkIn.undone_at ? 'textSecondary' : 'text';
   const getMemberName = (userId: string | null) =>
     findMemberName(details, userId) ?? 'a former team member';
@@ -63,7 +64,7 @@ function EntrySummary({details, entry}: ActivityRowProps) {
             style={checkIn.undone_at !== null && styles.undone}>
             {guest.name}
           </AppText>
-          <TierMark tier={getTier(details, guest.tier_id)} />
+          {tier.icon !== 'none' && <TierMark tier={tier} />}
         </Row>
         <AppText variant="small" color="textSecondary">
           {joinDetails(

@@ -44,6 +44,7 @@ export function useQuickAddForm({
   function replaceText(nextText: string) {
     setText(nextText);
     setError(undefined);
+    setSuccessMessage(undefined);
     onChangeText(nextText);
   }
 
@@ -84,6 +85,7 @@ export function useQuickAddForm({
       return;
     }
 
+    replaceText('');
     const eventId = view.details.event.id;
     if (isCheckingIn) {
       const isOverCapacityConfirmed = needsOverCapacityConfirmation(
@@ -93,12 +95,10 @@ export function useQuickAddForm({
       announceCheckIn(
         engine.addAndCheckInGuest(eventId, guest, {isOverCapacityConfirmed}),
       );
-      setSuccessMessage(undefined);
     } else {
       engine.addGuests(eventId, [guest]);
       announceAddition(guest);
     }
-    replaceText('');
     inputRef.current?.focus();
   }
 

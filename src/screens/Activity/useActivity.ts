@@ -1,11 +1,11 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {
-  collectActivity,
   countActivity,
   filterActivity,
   selectNewestEntries,
 } from '../../domain/activity';
 import type {ActivityFilter} from '../../domain/activity';
+import {useActivityEntries} from '../../hooks/useActivityEntries';
 import type {EventView} from '../../types/eventView';
 
 const PAGE_SIZE = 200;
@@ -14,11 +14,7 @@ const PAGE_SIZE = 200;
 export function useActivity(view: EventView) {
   const [selectedFilter, setSelectedFilter] = useState<ActivityFilter>('all');
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const guests = useDeferredValue(view.guests);
-  const allEntries = useMemo(
-    () => collectActivity(guests.getGuestsWithCheckIns()),
-    [guests],
-  );
+  const allEntries = useActivityEntries(view);
   const counts = useMemo(() => countActivity(allEntries), [allEntries]);
   // Undoing the last entry of a filter removes that filter.
   const filter = counts[selectedFilter] > 0 ? selectedFilter : 'all';

@@ -12,7 +12,7 @@ import type {EventView} from '../../types/eventView';
 import {formatCount} from '../../utils/formatNumber';
 import {joinDetails} from '../../utils/formatText';
 import {PhaseBadge} from './PhaseBadge';
-import {TierCounts} from './TierCounts';
+import {MIN_WIDE_COUNT, TierCounts} from './TierCounts';
 
 export function CapacityCard({view}: {view: EventView}) {
   const {counts, details} = view;
@@ -32,15 +32,22 @@ export function CapacityCard({view}: {view: EventView}) {
     <Card style={styles.card}>
       <Column gap={0}>
         <Row isSpread gap={0} style={styles.countRow}>
-          <AppText
-            variant="display"
-            isTabular
-            aria-label={`${counts.arrivedCount} of ${event.capacity} checked in`}>
-            {formatCount(counts.arrivedCount)}
+          <Row
+            gap={0}
+            accessible
+            aria-label={`${counts.arrivedCount} of ${event.capacity} checked in`}
+            style={styles.count}>
+            <AppText
+              variant={
+                counts.arrivedCount < MIN_WIDE_COUNT ? 'display' : 'headline'
+              }
+              isTabular>
+              {formatCount(counts.arrivedCount)}
+            </AppText>
             <AppText
               variant="title"
               color="textSecondary">{` / ${formatCount(event.capacity)}`}</AppText>
-          </AppText>
+          </Row>
           <PhaseBadge event={event} />
         </Row>
         <AppText variant="small" color="textSecondary">
@@ -78,4 +85,5 @@ export function CapacityCard({view}: {view: EventView}) {
 const styles = StyleSheet.create({
   card: {borderRadius: RADII.cover, boxShadow: SHADOWS.card},
   countRow: {alignItems: 'flex-end', flexWrap: 'wrap-reverse'},
+  count: {alignItems: 'baseline', flexWrap: 'wrap', flexShrink: 1},
 });

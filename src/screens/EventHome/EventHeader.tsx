@@ -12,6 +12,8 @@ import {EventMenu} from './EventMenu';
 
 /** How far the capacity card reaches over the cover. */
 const CARD_OVERLAP = 32;
+/** A longer name in headline type would push the count off a small screen. */
+const MAX_HEADLINE_LENGTH = 32;
 
 export function EventHeader({details}: {details: EventDetails}) {
   const {event} = details;
@@ -27,13 +29,15 @@ export function EventHeader({details}: {details: EventDetails}) {
         </Row>
         <Column gap={0}>
           <AppText
-            variant="headline"
+            variant={
+              event.name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'
+            }
             color="onCover"
             role="heading"
             numberOfLines={3}>
             {event.name}
           </AppText>
-          <AppText variant="small" color="onCover" numberOfLines={3}>
+          <AppText variant="small" color="onCover" numberOfLines={2}>
             {joinDetails(formatSchedule(event), event.venue)}
           </AppText>
         </Column>

@@ -9,10 +9,13 @@ import type {EventView} from '../../types/eventView';
 import {formatCount} from '../../utils/formatNumber';
 
 const MAX_TIERS_IN_ONE_ROW = 4;
+/** From five digits on, a count needs a wider column or smaller type. */
+export const MIN_WIDE_COUNT = 10_000;
 
 export function TierCounts({view: {details, counts}}: {view: EventView}) {
   const navigation = useNavigation();
-  const isGrid = details.tiers.length > MAX_TIERS_IN_ONE_ROW;
+  const hasWideCounts = counts.listedCount >= MIN_WIDE_COUNT;
+  const isGrid = hasWideCounts || details.tiers.length > MAX_TIERS_IN_ONE_ROW;
   return (
     <View style={[styles.tiers, !isGrid && styles.singleRow]}>
       {details.tiers.map(tier => {
@@ -27,7 +30,11 @@ export function TierCounts({view: {details, counts}}: {view: EventView}) {
                 tierId: tier.id,
               })
             }
-            style={[styles.tier, isGrid && styles.gridCell]}>
+            style={[
+              styles.tier,
+              isGrid && styles.gridCell,
+              hasWideCounts && styles.wideCell,
+            ]}>
             <Row gap={5}>
               <TierMark tier={tier} />
               <AppText
@@ -37,7 +44,7 @@ export function TierCounts({view: {details, counts}}: {view: EventView}) {
                 {tier.name}
               </AppText>
             </Row>
-            <AppText variant="title" isTabular>
+            <AppText variant={isGrid ? 'bodyBold' : 'title'} isTabular>
               {formatCount(arrivedCount)}
               <AppText
                 variant="caption"
@@ -55,4 +62,5 @@ const styles = StyleSheet.create({
   singleRow: {justifyContent: 'space-between', columnGap: 4},
   tier: {minHeight: SIZES.touchTarget, maxWidth: '48%', gap: 2},
   gridCell: {width: '33.3%', paddingRight: 8},
+  wideCell: {width: '50%'},
 });

@@ -24,7 +24,7 @@ export function ListSummary({
           {formatCount(listedCount)}
           {capacity !== null && `/${formatCount(capacity)}`}
           <AppText variant="small" color="textSecondary">
-            {list ? ' on the list' : ' listed'}
+            {list ? ' on\u00A0the\u00A0list' : ' listed'}
           </AppText>
         </AppText>
         <AppText

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {EventGate} from '../../components/EventGate';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
@@ -8,8 +8,8 @@ import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {SyncBanner} from '../../components/sync/SyncBanner';
 import {useSyncEngine} from '../../context/session';
-import {collectActivity} from '../../domain/activity';
 import {buildTimeline, MIN_INTERVAL_MS} from '../../domain/statsTimeline';
+import {useActivityEntries} from '../../hooks/useActivityEntries';
 import type {ScreenProps} from '../../navigation/routes';
 import {useCurrentTime} from '../../sync/hooks';
 import type {EventView} from '../../types/eventView';
@@ -85,17 +85,12 @@ function StatsCards({view}: {view: EventView}) {
 
 function useTimeline(view: EventView) {
   const {event} = view.details;
-  const guests = useDeferredValue(view.guests);
+  const entries = useActivityEntries(view);
   // The exact time would rebuild the timeline on every render.
   const roundedTime =
     Math.floor(useCurrentTime() / MIN_INTERVAL_MS) * MIN_INTERVAL_MS;
   return useMemo(
-    () =>
-      buildTimeline(
-        collectActivity(guests.getGuestsWithCheckIns()),
-        event,
-        roundedTime,
-      ),
-    [guests, event, roundedTime],
+    () => buildTimeline(entries, event, roundedTime),
+    [entries, event, roundedTime],
   );
 }

@@ -15,10 +15,8 @@ import {
 
 const PLOT_HEIGHT = 112;
 /** Room for the peak's marker and label at the edges of the plot. */
-const PLOT_INSET = 16;
-/** The chart draws its highest rule this far below its extra height. */
-const CHART_TOP_OFFSET = 10;
-const CHARACTER_WIDTH = 7;
+const PLOT_INSET = 18;
+const CHARACTER_WIDTH = 8;
 const LABEL_WIDTH = 80;
 const MARKER_SIZE = 12;
 
@@ -43,10 +41,9 @@ export function TimelineChart({
   const lineWidth = width - axisWidth - 2 * PLOT_INSET;
   const spacing = lineWidth / (intervals.length - 1);
   const getX = (index: number) => axisWidth + PLOT_INSET + index * spacing;
-  const peakY =
-    PLOT_INSET + CHART_TOP_OFFSET + PLOT_HEIGHT * (1 - peakCount / maxValue);
+  const peakY = PLOT_INSET + PLOT_HEIGHT * (1 - peakCount / maxValue);
   const maxLabelCount = Math.max(
-    Math.floor(lineWidth / (CHARACTER_WIDTH * (labels[0].length + 3))) + 1,
+    Math.floor(lineWidth / (CHARACTER_WIDTH * (labels[0].length + 2))) + 1,
     2,
   );
 
@@ -126,8 +123,7 @@ export function TimelineChart({
 
 const styles = StyleSheet.create({
   chart: {
-    height: CHART_TOP_OFFSET + PLOT_INSET + PLOT_HEIGHT + 26,
-    marginTop: -CHART_TOP_OFFSET,
+    height: PLOT_INSET + PLOT_HEIGHT + 26,
     pointerEvents: 'none',
   },
   // Centres its children on its `left`.

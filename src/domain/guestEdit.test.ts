@@ -1,0 +1,64 @@
+import {buildCheckIn, buildGuest} from '../../test/support/eventView';
+import {
+  getChangedFields,
+  getFormValues,
+  getHeadcountIncrease,
+  isGuestLocked,
+  mergeRemoteEdit,
+} from './guestEdit';
+
+const guest = buildGuest({plus_ones: 2, contact: 'sam@example.com'});
+const values = getFormValues(guest);
+const checkedInGuest = buildGuest({...guest, check_ins: [buildCheckIn()]});
+
+test('only changed fields are reported, cleared ones included', () => {
+  const changes = {contact: '', plus_ones: 0};
+  expect(getChangedFields(values, {...values, ...changes})).toEqual(changes);
+});
+
+test('a field that the user has not edited follows a remote edit', () => {
+  expect(
+    mergeRemoteEdit(values, guest, {...guest, rsvp: 'yes'}, 'owner').rsvp,
+  ).toBe('yes');
+});
+
+test('a field that the user has edited survives a remote edit', () => {
+  expect(
+    mergeRemoteEdit(
+      {...values, note: 'Local'},
+      guest,
+      {...guest, note: 'Remote'},
+      'owner',
+    ).note,
+  ).toBe('Local');
+});
+
+test('a check-in reverts only a promoter’s edits to locked fields', () => {
+  const editedValues = {
+    ...values,
+    note: 'Late',
+    tier_id: 'vip',
+    list_id: 'other',
+    plus_ones: 5,
+  };
+  expect(
+    mergeRemoteEdit(editedValues, guest, checkedInGuest, 'promoter'),
+  ).toEqual({...values, note: 'Late'});
+});
+
+test('a guest is locked only for a promoter, and only once checked in', () => {
+  expect(isGuestLocked(checkedInGuest, 'promoter')).toBe(true);
+  expect(isGuestLocked(checkedInGuest, 'manager')).toBe(false);
+  expect(isGuestLocked(guest, 'promoter')).toBe(false);
+});
+
+test.each([
+  ['a new guest adds the whole party', undefined, {}, 3, 3],
+  ['more plus-ones add the difference', guest, {plus_ones: 3}, 1, 1],
+  ['a move adds the party to the list alone', guest, {list_id: 'other'}, 3, 0],
+  ['another edit adds nobody', guest, {note: 'Late'}, 0, 0],
+])('%s', (_, savedGuest, changes, listDelta, eventDelta) => {
+  expect(
+    getHeadcountIncrease(savedGuest, {...values, ...changes}),
+  ).toMatchObject({listDelta, eventDelta});
+});
