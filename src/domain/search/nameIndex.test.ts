@@ -92,6 +92,7 @@ describe('searchByName', () => {
 
   test('finds a renamed guest by the new name only', () => {
     const nameIndex = buildIndex(['Sam Lee']);
+    nameIndex.searchByName('sam');
     nameIndex.setGuest('0', buildGuest({id: '0', name: 'Grace Liu'}));
     expect(nameIndex.searchByName('sam').matches).toEqual([]);
     expect(getNames(nameIndex.searchByName('grace').matches)).toEqual([

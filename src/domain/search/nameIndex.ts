@@ -1,7 +1,9 @@
 import type {Guest} from '../../types/entities';
 import type {GuestSearchResult} from '../../types/eventView';
 import {buildSearchKey, parseNameQuery} from './nameQuery';
+import type {KeyMatcher} from './nameQuery';
 import {getNameIdentity} from './normalizeName';
+import {SubstringFinder} from './substringFinder';
 
 const MAX_SIMILAR_MATCHES = 20;
 /** With more matches than this, nobody scrolls down to the similar names. */
@@ -20,6 +22,8 @@ export class NameIndex {
   private sortedEntries: Entry[] = [];
   private addedEntries: Entry[] = [];
   private hasRemovedEntries = false;
+  /** Covers `sortedEntries`. It is rebuilt by the first search after a name changes. */
+  private finder: SubstringFinder | null = null;
 
   /** `undefined` removes the guest. */
   setGuest(guestId: string, guest: Guest | undefined) {
@@ -28,6 +32,7 @@ export class NameIndex {
       entry.guest = guest;
       return;
     }
+    this.finder = null;
     if (entry) {
       this.entriesById.delete(guestId);
       this.hasRemovedEntries = true;
@@ -48,11 +53,11 @@ export class NameIndex {
     if (!query) {
       return {matches: [], similarMatches: []};
     }
-    const matches = this.findGuests(query.isMatch, Infinity);
+    const matches = this.findGuests(query.exact);
     const similarMatches =
       matches.length > MAX_MATCHES_WITH_SIMILAR
         ? []
-        : this.findGuests(query.isSimilar, MAX_SIMILAR_MATCHES);
+        : this.findGuests(query.similar, MAX_SIMILAR_MATCHES);
     return {
       matches,
       similarMatches: similarMatches.filter(guest => !matches.includes(guest)),
@@ -62,18 +67,18 @@ export class NameIndex {
   findSameName(name: string): Guest[] {
     const query = parseNameQuery(name);
     const identity = getNameIdentity(name);
-    const candidates = query ? this.findGuests(query.isMatch, Infinity) : [];
+    const candidates = query ? this.findGuests(query.exact) : [];
     return candidates.filter(guest => getNameIdentity(guest.name) === identity);
   }
 
-  private findGuests(isMatch: (searchKey: string) => boolean, limit: number) {
+  private findGuests({substrings, isMatch}: KeyMatcher, limit = Infinity) {
     const entries = this.getSortedEntries();
+    this.finder ??= new SubstringFinder(entries.map(entry => entry.searchKey));
     const guests: Guest[] = [];
-    for (
-      let index = 0;
-      index < entries.length && guests.length < limit;
-      index++
-    ) {
+    for (const index of this.finder.findIndexes(substrings)) {
+      if (guests.length === limit) {
+        break;
+      }
       if (isMatch(entries[index].searchKey)) {
         guests.push(entries[index].guest);
       }

@@ -1,13 +1,16 @@
 import fc from 'fast-check';
-import {buildSearchKey, parseNameQuery} from './nameQuery';
+import {buildGuest} from '../../../test/support/eventView';
+import {NameIndex} from './nameIndex';
+import {parseNameQuery} from './nameQuery';
 
 function classifyName(name: string, text: string) {
-  const query = parseNameQuery(text);
-  const searchKey = buildSearchKey(name);
-  if (query?.isMatch(searchKey)) {
+  const nameIndex = new NameIndex();
+  nameIndex.setGuest('id', buildGuest({id: 'id', name}));
+  const {matches, similarMatches} = nameIndex.searchByName(text);
+  if (matches.length > 0) {
     return 'match';
   }
-  return query?.isSimilar(searchKey) ? 'similar' : 'none';
+  return similarMatches.length > 0 ? 'similar' : 'none';
 }
 
 describe.each([

@@ -1,16 +1,23 @@
 import {normalizeName} from './normalizeName';
 
+const MIN_TYPO_TERM_LENGTH = 3;
 /** A shorter query with one error starts too many names, so it must be a whole word. */
 const MIN_TYPO_PREFIX_LENGTH = 4;
 /** Thai, Lao, Myanmar, Hangul, Khmer, kana and Han write a name without spaces. */
 const UNSPACED_SCRIPT =
   /[\u0e00-\u0eff\u1000-\u109f\u1100-\u11ff\u1780-\u17ff\u3040-\u9fff]/;
 
+export interface KeyMatcher {
+  /** Every key that matches contains at least one of these. */
+  substrings: string[];
+  isMatch(searchKey: string): boolean;
+}
+
 export interface NameQuery {
   /** Every term starts a word of the name. */
-  isMatch(searchKey: string): boolean;
-  /** One term may have one typing error. */
-  isSimilar(searchKey: string): boolean;
+  exact: KeyMatcher;
+  /** Exactly one term has one typing error. */
+  similar: KeyMatcher;
 }
 
 /** The words of a name, each preceded by a space. It also sorts names. */
@@ -25,68 +32,63 @@ export function parseNameQuery(text: string): NameQuery | null {
   if (joined === '') {
     return null;
   }
-  const terms = joined.split(' ');
-  const patterns = terms.map(buildPattern);
-  const separatedPatterns =
-    separated === joined ? null : separated.split(' ').map(buildPattern);
-  const typoMatchers = terms.map(term =>
-    createTypoMatcher(term, {
-      isWholeWord: joined.length < MIN_TYPO_PREFIX_LENGTH,
-    }),
-  );
-
   return {
+    exact: createExactMatcher([...new Set([joined, separated])]),
+    similar: createSimilarMatcher(joined),
+  };
+}
+
+function createExactMatcher(queryVariants: string[]): KeyMatcher {
+  const patternLists = queryVariants.map(variant =>
+    splitTerms(variant).map(buildPattern),
+  );
+  return {
+    substrings: patternLists.map(patterns => patterns[0]),
     isMatch: searchKey =>
-      includesAll(searchKey, patterns) ||
-      (separatedPatterns !== null && includesAll(searchKey, separatedPatterns)),
-    isSimilar(searchKey) {
-      const missingIndex = findMissingIndex(searchKey, patterns, 0);
+      patternLists.some(patterns =>
+        patterns.every(pattern => searchKey.includes(pattern)),
+      ),
+  };
+}
+
+function createSimilarMatcher(query: string): KeyMatcher {
+  const terms = splitTerms(query);
+  const patterns = terms.map(buildPattern);
+  const terminator = query.length < MIN_TYPO_PREFIX_LENGTH ? ' ' : '';
+  return {
+    substrings:
+      terms[0].length < MIN_TYPO_TERM_LENGTH
+        ? []
+        : splitAtMiddleLetter(terms[0]),
+    isMatch(searchKey) {
+      const missingTerms = terms.filter(
+        (_, index) => !searchKey.includes(patterns[index]),
+      );
+      const [term] = missingTerms;
       return (
-        missingIndex !== -1 &&
-        findMissingIndex(searchKey, patterns, missingIndex + 1) === -1 &&
-        typoMatchers[missingIndex](searchKey)
+        missingTerms.length === 1 &&
+        term.length >= MIN_TYPO_TERM_LENGTH &&
+        searchKey
+          .split(' ')
+          .some(word => startsWithOneTypo(word + terminator, term + terminator))
       );
     },
   };
+}
+
+/** Longest first, because the longest term rules out the most names. */
+function splitTerms(query: string) {
+  return query.split(' ').sort((first, second) => second.length - first.length);
 }
 
 function buildPattern(term: string) {
   return UNSPACED_SCRIPT.test(term) ? term : ` ${term}`;
 }
 
-function includesAll(searchKey: string, patterns: string[]) {
-  return findMissingIndex(searchKey, patterns, 0) === -1;
-}
-
-function findMissingIndex(
-  searchKey: string,
-  patterns: string[],
-  startIndex: number,
-) {
-  for (let index = startIndex; index < patterns.length; index++) {
-    if (!searchKey.includes(patterns[index])) {
-      return index;
-    }
-  }
-  return -1;
-}
-
-function createTypoMatcher(
-  term: string,
-  {isWholeWord}: {isWholeWord: boolean},
-) {
-  const terminator = isWholeWord ? ' ' : '';
-  // One error leaves the text on one side of the middle letter intact, which
-  // rules out most names before they are split into words.
+/** One typing error leaves the text on one side of the middle letter intact. */
+function splitAtMiddleLetter(term: string) {
   const middleIndex = Math.floor((term.length - 1) / 2);
-  const prefix = ` ${term.slice(0, middleIndex)}`;
-  const suffix = term.slice(middleIndex + 1);
-  return (searchKey: string) =>
-    middleIndex > 0 &&
-    (searchKey.includes(prefix) || searchKey.includes(suffix)) &&
-    searchKey
-      .split(' ')
-      .some(word => startsWithOneTypo(word + terminator, term + terminator));
+  return [` ${term.slice(0, middleIndex)}`, term.slice(middleIndex + 1)];
 }
 
 /** Allows one wrong, extra, missing or transposed letter in `term`. */
