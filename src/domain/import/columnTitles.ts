@@ -1,6 +1,6 @@
 import {normalizeName} from '../search/normalizeName';
 
-/** Titles without case, accents, spaces, digits or punctuation. */
+/** Titles without case, accents, spaces or punctuation. */
 const TITLES_BY_FIELD = {
   name: `name names fullname displayname guest guests attendee attendees invitee
     participant person gast gaste nom nombre naam nome`,
@@ -31,6 +31,7 @@ const FIELDS_BY_TITLE = new Map(
   ),
 );
 const PLUS_ONES_TITLE = /^(\+|plus)\s?1(\W?s\)?)?$/i;
+const CONTACT_SUFFIX = /(?<=mail|phone|address)\d(value)?$/;
 /** "Buyer" and "Event" are absent on purpose: neither is the guest. */
 const GUEST_PREFIX = /^(guest|attendee|invitee|participant|contact)/;
 
@@ -40,10 +41,9 @@ export function getTitleField(title: string): ColumnField {
     return 'plus_ones';
   }
   // "E-mail 1 - Value" and "Email (optional)" both give "email".
-  const key = normalizeName(title.split('(')[0]).joined.replace(
-    /[\s\d]|value$/g,
-    '',
-  );
+  const key = normalizeName(title.split('(')[0])
+    .joined.replaceAll(' ', '')
+    .replace(CONTACT_SUFFIX, '');
   return (
     FIELDS_BY_TITLE.get(key) ??
     FIELDS_BY_TITLE.get(key.replace(GUEST_PREFIX, '')) ??

@@ -12,6 +12,7 @@ test.each([
   ['+1’s', 'plus_ones'],
   ['Party size', 'party_size'],
   ['Guest list', 'list'],
+  ['Guest 1', 'ignored'],
   ['Event name', 'ignored'],
   ['Buyer email', 'ignored'],
 ])('the title %j maps to %s', (title, expected) => {

@@ -13,6 +13,8 @@ import type {ColumnField} from './columnTitles';
 import type {Table, TableLayout} from './layout';
 
 const TOTAL_LABEL = /^((grand |sub)?totals?|sum|summe|gesamt):?$/i;
+/** In these fields, a placeholder such as "Na" or "None" can be the real value. */
+const FREE_TEXT_FIELD = /name|note|tier|list/;
 /** Two stray quotation marks make one valid cell of the rows between them. */
 const ROW_INSIDE_CELL = /\n.*[,;\t]/;
 
@@ -88,8 +90,7 @@ function groupValues(cells: string[], fields: readonly ColumnField[]) {
   const values: RowValues = {};
   cells.forEach((cell, index) => {
     const field = fields[index];
-    // "Na" and "Null" are placeholders elsewhere, but also real names.
-    if (field.endsWith('name') ? cell : hasValue(cell)) {
+    if (FREE_TEXT_FIELD.test(field) ? cell : hasValue(cell)) {
       (values[field] ??= []).push(cell);
     }
   });
