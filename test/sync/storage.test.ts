@@ -169,6 +169,17 @@ test('nothing is written after the user’s data is erased', async () => {
   expect(phone.storage.findKeys(/users/)).toEqual([]);
 });
 
+test('a tombstone erases its guest from storage', async () => {
+  const event = await createEvent();
+  const guest = await event.addGuest();
+  const phone = await openPhone(event);
+
+  await event.owner.api.delete(`${event.path}/guests/${guest.id}`);
+  await phone.synchronizeEvent();
+
+  expect(phone.storage.containsText(guest.id)).toBe(false);
+});
+
 test('a check-in rewrites only its guest’s shard', async () => {
   const event = await createEvent();
   await event.upgradePlan();
