@@ -88,7 +88,7 @@ test('rejected changes', async ({openPhone}) => {
 
   await phone.tapButton('2 sync problems to review');
   await captureScreen(phone, 'sync/problems');
-  await phone.getButton('Discard').first().click();
+  await phone.getButton('Discard').last().click();
   await captureScreen(phone, 'sync/problem-discard');
   await phone.tapButton('Keep');
 

@@ -37,7 +37,7 @@ export function buildSyncNotices(conditions: SyncConditions): SyncNotice[] {
 const STORAGE_NOTICE: SyncNotice = {
   kind: 'storage',
   message: 'Couldn’t save to this phone',
-  detail: 'Free up some space, and keep Ropeline open until then.',
+  detail: 'Free up space before you close Ropeline.',
   shortMessage: 'Couldn’t save to this phone',
 };
 

@@ -55,7 +55,7 @@ export function ProblemCard({problem}: {problem: SyncProblem}) {
             variant="secondary"
             layout="compact"
             onPress={() =>
-              confirmDiscard(`Discard your changes to ${guestName}?`, () =>
+              confirmDiscard(`Your changes to ${guestName}`, () =>
                 engine.discardProblem(id),
               )
             }

@@ -62,7 +62,7 @@ function ProblemList({
       label="Discard all"
       onPress={() =>
         confirmDiscard(
-          `Discard your changes to all ${formatCount(problems.length)} guests?`,
+          `Your changes to all ${formatCount(problems.length)} guests`,
           engine.discardAllProblems,
         )
       }
@@ -128,7 +128,7 @@ function NoProblems() {
       : {
           icon: CloudCheck,
           title: 'No sync problems',
-          message: 'Every change on this phone has been sent.',
+          message: 'Nothing on this phone is waiting to send.',
         };
   return (
     <EmptyState {...content}>

@@ -26,7 +26,7 @@ export function UnreadableChangesCard() {
         layout="compact"
         onPress={() =>
           confirmDiscard(
-            'Discard the unreadable changes?',
+            'The changes that can’t be read',
             engine.discardUnreadableChanges,
           )
         }

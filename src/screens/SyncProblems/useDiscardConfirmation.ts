@@ -1,16 +1,15 @@
 import {useConfirmation} from '../../components/Confirmation';
 
-/** Returns a function that asks `title`, and calls `discardChanges` if the user confirms. */
+/** Returns a function that calls `discardChanges` if the user confirms. `subject` names the changes. */
 export function useDiscardConfirmation() {
   const requestConfirmation = useConfirmation();
   return async function confirmDiscard(
-    title: string,
+    subject: string,
     discardChanges: () => void,
   ) {
     const isConfirmed = await requestConfirmation({
-      title,
-      message:
-        'What you discard is removed from this phone and never sent. This can’t be undone.',
+      title: 'Discard these changes?',
+      message: `${subject} will never be sent.`,
       confirmLabel: 'Discard',
       cancelLabel: 'Keep',
       isDestructive: true,
