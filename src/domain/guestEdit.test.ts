@@ -1,8 +1,8 @@
 import {buildCheckIn, buildGuest} from '../../test/support/eventView';
 import {
-  getChangedFields,
   getFormValues,
   getHeadcountIncrease,
+  getUpdateFields,
   isGuestLocked,
   mergeRemoteEdit,
 } from './guestEdit';
@@ -11,9 +11,15 @@ const guest = buildGuest({plus_ones: 2, contact: 'sam@example.com'});
 const values = getFormValues(guest);
 const checkedInGuest = buildGuest({...guest, check_ins: [buildCheckIn()]});
 
-test('only changed fields are reported, cleared ones included', () => {
+test('only changed fields are sent, cleared ones included', () => {
   const changes = {contact: '', plus_ones: 0};
-  expect(getChangedFields(values, {...values, ...changes})).toEqual(changes);
+  expect(getUpdateFields(values, {...values, ...changes})).toEqual(changes);
+});
+
+test('an address that was only lowercased by the schema is not sent', () => {
+  expect(
+    getUpdateFields({...values, contact: 'Sam@Example.com'}, values),
+  ).toEqual({});
 });
 
 test('a field that the user has not edited follows a remote edit', () => {

@@ -28,7 +28,6 @@ export function getFormValues(guest: Guest): GuestFormValues {
   };
 }
 
-/** An update carries only these, so another device's edits to other fields survive. */
 export function getChangedFields(
   savedValues: GuestFormValues,
   values: GuestFormValues,
@@ -39,6 +38,19 @@ export function getChangedFields(
       values[name],
     ]),
   );
+}
+
+/**
+ * The fields to send for the parsed `output` of the form: only the user's edits,
+ * so that another device's edits to other fields survive. Normalization by the
+ * schema alone, such as lowercasing an address, is not an edit.
+ */
+export function getUpdateFields(
+  savedValues: GuestFormValues,
+  output: GuestFormValues,
+) {
+  const parsed = v.safeParse(guestFormSchema, savedValues);
+  return getChangedFields(parsed.success ? parsed.output : savedValues, output);
 }
 
 /**

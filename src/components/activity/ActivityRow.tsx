@@ -2,13 +2,14 @@ import {StyleSheet, View} from 'react-native';
 import {SIZES} from '../../constants/layout';
 import type {ActivityEntry} from '../../domain/activity';
 import {getHeadcount} from '../../domain/arrival';
-import {findMemberName, getTier} from '../../domain/eventDetails';
+import {getTier} from '../../domain/eventDetails';
 import {hasPermission} from '../../domain/permissions';
 import type {EventDetails} from '../../types/entities';
 import {joinDetails} from '../../utils/formatText';
 import {formatClockTime, formatInZone} from '../../utils/formatTime';
 import {AppText} from '../AppText';
 import {Badge} from '../Badge';
+import {describeMember} from '../checkIn/messages';
 import {Column, Row} from '../Flex';
 import {TierMark} from '../TierMark';
 import {Touchable} from '../Touchable';
@@ -42,8 +43,6 @@ function EntrySummary({details, entry}: ActivityRowProps) {
   const timeZone = details.event.time_zone;
   const tier = getTier(details, guest.tier_id);
   const color = checkIn.undone_at ? 'textSecondary' : 'text';
-  const getMemberName = (userId: string | null) =>
-    findMemberName(details, userId) ?? 'a former team member';
 
   return (
     <Row style={styles.summary}>
@@ -61,7 +60,7 @@ function EntrySummary({details, entry}: ActivityRowProps) {
             variant="bodyBold"
             color={color}
             numberOfLines={2}
-            style={checkIn.undone_at !== null && styles.undone}>
+            style={[styles.name, checkIn.undone_at !== null && styles.undone]}>
             {guest.name}
           </AppText>
           {tier.icon !== 'none' && <TierMark tier={tier} />}
@@ -69,12 +68,12 @@ function EntrySummary({details, entry}: ActivityRowProps) {
         <AppText variant="small" color="textSecondary">
           {joinDetails(
             describeAdmission(entry),
-            `By ${getMemberName(checkIn.checked_in_by)}`,
+            `By ${describeMember(details, checkIn.checked_in_by)}`,
           )}
         </AppText>
         {checkIn.undone_at !== null && (
           <AppText variant="small" color="textSecondary">
-            {`Undone at ${formatClockTime(checkIn.undone_at, timeZone)} by ${getMemberName(checkIn.undone_by)}`}
+            {`Undone at ${formatClockTime(checkIn.undone_at, timeZone)} by ${describeMember(details, checkIn.undone_by)}`}
           </AppText>
         )}
         {flags.length > 0 && (
@@ -110,6 +109,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
   },
   time: {minWidth: 46},
+  name: {minWidth: 0},
   undone: {textDecorationLine: 'line-through'},
   flags: {flexWrap: 'wrap', marginTop: 6},
 });

@@ -59,6 +59,10 @@ export function describeCapacityWarnings(
   return getCapacityWarnings(view, admission).map(warning => messages[warning]);
 }
 
+export function describeMember(details: EventDetails, userId: string | null) {
+  return findMemberName(details, userId) ?? 'a former team member';
+}
+
 /** "Checked in by Theo Brandt, 1 h 37 min ago". */
 export function describeCheckIn(
   details: EventDetails,
@@ -66,9 +70,7 @@ export function describeCheckIn(
   {userId, currentTime}: {userId: string; currentTime: number},
 ) {
   const memberName =
-    checked_in_by === userId
-      ? 'you'
-      : (findMemberName(details, checked_in_by) ?? 'a former team member');
+    checked_in_by === userId ? 'you' : describeMember(details, checked_in_by);
   const elapsedTime = formatElapsedTime(
     currentTime - Date.parse(checked_in_at),
   );

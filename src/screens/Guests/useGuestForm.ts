@@ -9,6 +9,7 @@ import {
   getChangedFields,
   getFormValues,
   getHeadcountIncrease,
+  getUpdateFields,
   guestFormSchema,
   isGuestLocked,
   mergeRemoteEdit,
@@ -89,7 +90,7 @@ export function useGuestForm({view, guest, initialListId}: GuestFormOptions) {
       engine.updateGuest(
         event.id,
         guest.id,
-        getChangedFields(baseValues, values),
+        getUpdateFields(baseValues, values),
       );
     } else {
       engine.addGuests(event.id, [values]);
