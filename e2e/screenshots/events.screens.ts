@@ -1,4 +1,4 @@
-import {createUser, signInSampleUser} from '../support/server';
+import {createEvent, createUser, signInSampleUser} from '../support/server';
 import {expect, test} from '../support/test';
 import {captureScreen} from './captureScreen';
 
@@ -38,4 +38,30 @@ test('home as door staff, offline', async ({openPhone}) => {
   await phone.setOffline(true);
   await expect(phone.getText(/^Offline/)).toBeVisible();
   await captureScreen(phone, 'event-home/door-offline');
+});
+
+test('home while loading, after a failure, and without access', async ({
+  openPhone,
+}) => {
+  // A past event downloads only when it is opened.
+  const event = await createEvent({
+    starts_at: '2025-06-01T18:00:00Z',
+    ends_at: '2025-06-01T23:00:00Z',
+  });
+  const phone = await openPhone({user: event.owner});
+  await phone.page.route('**/changes?*', () => {});
+  await phone.selectOption('Past');
+  await phone.tapButton(new RegExp(event.name));
+  await captureScreen(phone, 'event-home/loading');
+
+  await phone.page.route('**/changes?*', route => route.abort());
+  await expect(phone.getButton('Try again')).toBeVisible({timeout: 60_000});
+  await captureScreen(phone, 'event-home/error');
+
+  await phone.page.unrouteAll();
+  await event.addGuest();
+  await expect(phone.getCapacityBar()).toBeVisible({timeout: 60_000});
+  await event.owner.api.delete(event.path);
+  await expect(phone.getText('You no longer have access')).toBeVisible();
+  await captureScreen(phone, 'event-home/no-access');
 });
