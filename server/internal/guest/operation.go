@@ -13,7 +13,8 @@ import (
 )
 
 const (
-	codeAlphabet = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz"
+	// Door staff can type a code, so the alphabet omits 0, O, I and l, which look alike.
+	codeAlphabet = "123456789ABCDEFGHJKLMNPQRSTUVWXYZabcdefghijkmnopqrstuvwxyz"
 	codeLength   = 21
 	// A link token differs in length from a QR code, so one cannot be mistaken for the other.
 	linkTokenLength = 24
