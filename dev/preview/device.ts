@@ -14,6 +14,8 @@ const INITIAL_STATE = {
   notificationPermission: 'undetermined' as PermissionStatus,
   /** The answer to the next permission request. */
   permissionAnswer: 'granted' as PermissionStatus,
+  /** The alert of the notification that launched the app. */
+  launchAlert: null as Alert | null,
   hasCameraError: false,
   isStorageFull: false,
 

@@ -40,7 +40,14 @@ export function createPreviewServices(serverUrl: string): Services {
           notifications: [...state.notifications, notification],
         })),
       clearNotifications: async () => setState({notifications: []}),
-      onNotificationPress: previewDevice.notificationPresses.subscribe,
+      onNotificationPress(handler) {
+        const {launchAlert} = getState();
+        if (launchAlert) {
+          setState({launchAlert: null});
+          handler(launchAlert);
+        }
+        return previewDevice.notificationPresses.subscribe(handler);
+      },
     },
     createPushService: previewDevice.push.createPushService,
     billing: previewDevice.billing,
