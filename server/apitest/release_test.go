@@ -39,7 +39,7 @@ func (b releaseBinary) buildCommand(t *testing.T, arguments ...string) *exec.Cmd
 	command := exec.CommandContext(t.Context(), b.path, arguments...)
 	command.Env = []string{
 		"LISTEN_ADDRESS=127.0.0.1:0", "PUBLIC_URL=" + settings.PublicURL, "JWT_SECRET=" + settings.JWTSecret,
-		"DATABASE_URL=" + settings.Database.URL, "BILLING_CONTACT=" + settings.Billing.Contact,
+		"DATABASE_URL=" + settings.Database.URL, "BILLING_CONTACT=" + settings.Billing.Contact, "TRUSTED_PROXIES=",
 		"REDIS_URL=" + settings.Redis.URL, "REDIS_NAMESPACE=" + settings.Redis.Namespace,
 		"SMTP_URL=" + settings.Mail.URL, "MAIL_FROM=" + settings.Mail.FromAddress,
 		"S3_ENDPOINT=" + b.server.ObjectStore.URL, "S3_BUCKET=test", "S3_ACCESS_KEY_ID=test", "S3_SECRET_ACCESS_KEY=test",

@@ -140,6 +140,7 @@ func (s *Server) buildEnvironment(database Database, overrides map[string]string
 		"S3_ACCESS_KEY_ID":     "development",
 		"S3_SECRET_ACCESS_KEY": "development",
 		"BILLING_CONTACT":      "billing@ropeline.example",
+		"TRUSTED_PROXIES":      "",
 
 		// Tests and benchmarks sign up thousands of users from the loopback address.
 		"AUTH_ATTEMPTS_PER_ADDRESS": "1000000",

@@ -22,7 +22,8 @@ type Config struct {
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 
 	// TrustedProxies holds the CIDR ranges of the peers whose X-Forwarded-For header is read.
-	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	// It may be empty. It has no default, because none is correct both with and without a proxy.
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES,required"`
 	// AuthAttemptsPerAddress limits each public /auth route, per client address and 15 minutes.
 	AuthAttemptsPerAddress int `env:"AUTH_ATTEMPTS_PER_ADDRESS" envDefault:"300"`
 	// UserRequestsPerMinute and SocketsPerUser apply on each server separately. The defaults allow

@@ -22,6 +22,7 @@ func buildRequiredEnvironment() map[string]string {
 		"S3_ACCESS_KEY_ID":     "key",
 		"S3_SECRET_ACCESS_KEY": "secret",
 		"BILLING_CONTACT":      "billing@ropeline.example",
+		"TRUSTED_PROXIES":      "",
 	}
 }
 
