@@ -84,3 +84,13 @@ func TestGroupingWindowIsPerRecipient(t *testing.T) {
 
 	assert.Equal(t, &guest.ID, manager.waitForNewGuestAlerts(1)[0].Payload.GuestID)
 }
+
+func TestImportGivesOneAlertWithItsGuestCount(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+	manager := owner.addMember(openapi.RoleManager)
+
+	owner.importGuests(owner.buildGuestRow(0), owner.buildGuestRow(4), owner.buildGuestRow(0))
+
+	assert.Equal(t, 3, *manager.waitForNewGuestAlerts(1)[0].Payload.GuestCount)
+}

@@ -166,3 +166,14 @@ func TestPromoterMailsOnlyTheirOwnLists(t *testing.T) {
 	assert.Equal(t, 1, promoter.mailMainList())
 	promoter.post(owner.getPath("/invitation-mailings"), jsonObject{"list_id": row.ListID}).requireError(http.StatusNotFound, openapi.ErrorCodeNotFound)
 }
+
+func TestListMailingReportsAMalformedAddressAsRejected(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+	owner.addInvitee("sam..lee@example.com")
+
+	owner.mailMainList()
+
+	owner.waitForEmptyMailQueue()
+	assert.Equal(t, 1, owner.countInvitations(openapi.GuestInvitationStatusRejected))
+}

@@ -106,6 +106,17 @@ func TestUnknownAnswerIsRefused(t *testing.T) {
 	assert.Contains(t, page, "Something went wrong")
 }
 
+func TestTwentyFirstAnswerInARowIsRefused(t *testing.T) {
+	t.Parallel()
+	guest := createEvent(t).addGuest(0)
+	client := newAnonymousClient(t)
+	for range 20 {
+		client.submitAnswer(guest, "yes").requirePage(http.StatusOK)
+	}
+
+	assert.Contains(t, client.submitAnswer(guest, "no").requirePage(http.StatusTooManyRequests), "Your answer wasn’t saved")
+}
+
 func TestWrongLinkGetsAPage(t *testing.T) {
 	t.Parallel()
 	guest := createEvent(t).addGuest(0)

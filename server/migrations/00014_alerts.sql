@@ -116,11 +116,13 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
     IF NEW.checked_in_at IS NULL THEN
         DELETE FROM alerts WHERE event_id = NEW.event_id AND guest_id = NEW.id AND kind = 'vip_arrival';
-    ELSIF OLD.checked_in_at IS NULL THEN
+    ELSIF OLD.checked_in_at IS NULL
+        AND (SELECT notify_on_arrival FROM tiers WHERE event_id = NEW.event_id AND id = NEW.tier_id)
+    THEN
         PERFORM create_alert(NEW.event_id, 'vip_arrival', jsonb_build_object(
             'guest_id', NEW.id, 'guest_name', NEW.name, 'tier_name', name, 'tier_color', color, 'tier_icon', icon
         ), NEW.checked_in_at)
-        FROM tiers WHERE event_id = NEW.event_id AND id = NEW.tier_id AND notify_on_arrival;
+        FROM tiers WHERE event_id = NEW.event_id AND id = NEW.tier_id;
     END IF;
     RETURN NULL;
 END $$;
@@ -130,10 +132,14 @@ FOR EACH ROW EXECUTE FUNCTION record_vip_arrival();
 
 CREATE FUNCTION record_event_full() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+    v_capacity integer;
 BEGIN
-    PERFORM create_alert(id, 'event_full',
-        jsonb_build_object('headcount', NEW.checked_in_headcount, 'capacity', capacity), get_operation_time())
-    FROM events WHERE id = NEW.event_id AND capacity <= NEW.checked_in_headcount;
+    SELECT capacity INTO v_capacity FROM events WHERE id = NEW.event_id;
+    IF NEW.checked_in_headcount >= v_capacity THEN
+        PERFORM create_alert(NEW.event_id, 'event_full',
+            jsonb_build_object('headcount', NEW.checked_in_headcount, 'capacity', v_capacity), get_operation_time());
+    END IF;
     RETURN NULL;
 END $$;
 

@@ -19,7 +19,7 @@ const PathPrefix = "/invitations/"
 
 const (
 	qrPixelsPerModule = 10
-	dateTimeLayout    = "Mon 2 Jan, 15:04"
+	dateTimeLayout    = "Mon 2 Jan 2006, 15:04"
 )
 
 var linkTokenPattern = regexp.MustCompile(`^\w+$`)
@@ -84,7 +84,7 @@ func (i invitation) hasEventEnded() bool {
 	return time.Now().After(i.EndsAt)
 }
 
-// formatSchedule returns "Fri 8 Jan, 21:00–03:00 CET", with the end date for an event of a day or more.
+// formatSchedule returns "Fri 8 Jan 2027, 21:00–03:00 CET", with the end date for an event of a day or more.
 func (i invitation) formatSchedule() (string, error) {
 	zone, err := time.LoadLocation(i.TimeZone)
 	if err != nil {

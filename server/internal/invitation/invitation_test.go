@@ -17,9 +17,9 @@ func TestScheduleIsFormattedInTheEventsZone(t *testing.T) {
 		duration time.Duration
 		expected string
 	}{
-		"past midnight":         {time.Date(2027, 1, 8, 20, 0, 0, 0, time.UTC), 6 * time.Hour, "Fri 8 Jan, 21:00–03:00 CET"},
-		"across a clock change": {time.Date(2027, 3, 27, 21, 0, 0, 0, time.UTC), 6 * time.Hour, "Sat 27 Mar, 22:00 CET–05:00 CEST"},
-		"over several days":     {time.Date(2027, 7, 2, 12, 0, 0, 0, time.UTC), 56 * time.Hour, "Fri 2 Jul, 14:00 – Sun 4 Jul, 22:00 CEST"},
+		"past midnight":         {time.Date(2027, 1, 8, 20, 0, 0, 0, time.UTC), 6 * time.Hour, "Fri 8 Jan 2027, 21:00–03:00 CET"},
+		"across a clock change": {time.Date(2027, 3, 27, 21, 0, 0, 0, time.UTC), 6 * time.Hour, "Sat 27 Mar 2027, 22:00 CET–05:00 CEST"},
+		"over several days":     {time.Date(2027, 7, 2, 12, 0, 0, 0, time.UTC), 56 * time.Hour, "Fri 2 Jul 2027, 14:00 – Sun 4 Jul 2027, 22:00 CEST"},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {

@@ -53,7 +53,9 @@ func (s Service) sendBatch(ctx context.Context, deliveries []delivery) error {
 		switch {
 		case leased.Invitation.isRevoked():
 			result.status = statusCleared
-		case leased.AttemptCount == 1 && s.Limiter.ConsumeAttempt(ctx, addressLimit, validation.NormalizeEmail(leased.Contact)) != nil:
+		case !validation.IsEmailAddress(leased.Contact):
+			result.status = openapi.GuestInvitationStatusRejected
+		case s.consumeAddressLimit(ctx, leased) != nil:
 			result.status = openapi.GuestInvitationStatusRateLimited
 		case connectError != nil || ctx.Err() != nil:
 			result.status = leased.getStatusAfterFailure()
@@ -67,6 +69,14 @@ func (s Service) sendBatch(ctx context.Context, deliveries []delivery) error {
 	saveContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), saveTimeout)
 	defer cancel()
 	return errors.Join(connectError, s.saveResults(saveContext, idsByResult))
+}
+
+// consumeAddressLimit counts a delivery once, at its first attempt, also when ctx has ended.
+func (s Service) consumeAddressLimit(ctx context.Context, leased delivery) error {
+	if leased.AttemptCount > 1 {
+		return nil
+	}
+	return s.Limiter.ConsumeAttempt(context.WithoutCancel(ctx), addressLimit, validation.NormalizeEmail(leased.Contact))
 }
 
 func (s Service) sendInvitation(ctx context.Context, connection *mail.Connection, leased delivery) openapi.GuestInvitationStatus {

@@ -29,11 +29,6 @@ const (
 // resendLimit applies to each pair of guest and address, so it never affects a shared address.
 var resendLimit = ratelimit.Limit{Name: "invitation_resend", Count: 3, Period: time.Hour}
 
-type guestContact struct {
-	GuestID uuid.UUID
-	Contact string
-}
-
 // MailInvitations queues the invitations that mailing names and returns their number.
 func (s Service) MailInvitations(ctx context.Context, actor access.Actor, eventID uuid.UUID, mailing openapi.InvitationMailing) (int, error) {
 	request := database.EventRequest{Actor: actor, EventID: eventID, Permission: access.EditGuests}
@@ -44,40 +39,35 @@ func (s Service) MailInvitations(ctx context.Context, actor access.Actor, eventI
 }
 
 func (s Service) mailGuest(ctx context.Context, request database.EventRequest, guestID uuid.UUID) (int, error) {
-	var recipient guestContact
+	var contact string
 	err := s.DB.ReadEvent(ctx, request, func(tx *gorm.DB) error {
-		return selectContacts(tx, request.EventID).Where("g.id = ?", guestID).Take(&recipient).Error
+		return selectContacts(tx, request.EventID).Where("g.id = ?", guestID).Select("coalesce(c.contact, '')").Row().Scan(&contact)
 	})
 	if err != nil {
 		return 0, err
 	}
-	if !validation.IsEmailAddress(recipient.Contact) {
+	if !validation.IsEmailAddress(contact) {
 		return 0, apierror.New(openapi.ErrorCodeNoEmailAddress, "contact of guest_id %s is not an email address", guestID)
 	}
-	if err := s.Limiter.ConsumeAttempt(ctx, resendLimit, guestID.String()+validation.NormalizeEmail(recipient.Contact)); err != nil {
+	if err := s.Limiter.ConsumeAttempt(ctx, resendLimit, guestID.String()+validation.NormalizeEmail(contact)); err != nil {
 		return 0, err
 	}
 	return s.queueInvitations(ctx, request, []uuid.UUID{guestID}, notQueuedCondition)
 }
 
 func (s Service) mailList(ctx context.Context, request database.EventRequest, listID uuid.UUID) (int, error) {
-	var candidates []guestContact
+	var guestIDs []uuid.UUID
 	err := s.DB.ReadEvent(ctx, request, func(tx *gorm.DB) error {
 		list := tx.Raw("SELECT id FROM guest_lists WHERE event_id = ? AND id = ? AND replacement_id IS NULL", request.EventID, listID)
 		if err := list.Row().Scan(&listID); err != nil {
 			return err
 		}
+		// A malformed address is queued too, so that its guest shows as rejected and is not skipped silently.
 		return selectContacts(tx, request.EventID).
-			Where("g.list_id = ? AND c.contact IS NOT NULL", listID).Where(notInvitedCondition).Find(&candidates).Error
+			Where("g.list_id = ? AND c.contact LIKE ?", listID, "_%@_%").Where(notInvitedCondition).Pluck("g.id", &guestIDs).Error
 	})
 	if err != nil {
 		return 0, err
-	}
-	var guestIDs []uuid.UUID
-	for _, candidate := range candidates {
-		if validation.IsEmailAddress(candidate.Contact) {
-			guestIDs = append(guestIDs, candidate.GuestID)
-		}
 	}
 	return s.queueInvitations(ctx, request, guestIDs, notInvitedCondition)
 }
@@ -103,7 +93,7 @@ func (s Service) queueInvitations(ctx context.Context, request database.EventReq
 }
 
 func selectContacts(tx *gorm.DB, eventID uuid.UUID) *gorm.DB {
-	return tx.Table("guests g").Select("c.guest_id, c.contact").
+	return tx.Table("guests g").
 		Joins("JOIN guest_contacts c ON c.event_id = g.event_id AND c.guest_id = g.id").
 		Where("g.event_id = ? AND g.deleted_at IS NULL", eventID)
 }

@@ -7,8 +7,8 @@
   </div>
   {{if ne .Rsvp "pending"}}
   <p class="secondary" role="status">
+    Answer saved.
     {{if eq .Rsvp "yes"}}See you there.{{else if eq .Rsvp "no"}}Sorry you can’t make it.{{else}}Hope you can make it.{{end}}
-    You can change your answer here.
   </p>
   {{end}}
 </form>
