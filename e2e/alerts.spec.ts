@@ -175,3 +175,17 @@ test('a kind that is switched off is listed without a notification', async ({
   await expect(phone.getButton('Alerts, 1 unread')).toBeVisible();
   expect(await listNotifications(phone)).toEqual([]);
 });
+
+test('the notification that launches the app opens its subject, above Events', async ({
+  openPhone,
+}) => {
+  const {user, admitArtist} = await createStaffedEvent();
+  await admitArtist('Kofi Mensah');
+  const [launchAlert] = (await user.api.get('/alerts')).data.alerts;
+
+  const phone = await openPhone({user, deviceState: {launchAlert}});
+
+  await expect(phone.getField('Name')).toHaveValue('Kofi Mensah');
+  await phone.tapButton('Back');
+  await expect(phone.getButton('New event')).toBeVisible();
+});

@@ -5,12 +5,14 @@ import {useConfirmation} from '../../components/Confirmation';
 import {getMailStatus} from '../../domain/invitationMail';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useMailInvitations} from '../../queries/invitations';
+import {useIsOnline} from '../../sync/hooks';
 import type {Guest} from '../../types/entities';
 
 export function EmailButton({eventId, guest}: {eventId: string; guest: Guest}) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const mailInvitations = useMailInvitations(eventId);
+  const isOnline = useIsOnline();
   const status = getMailStatus(guest);
   const [sendInvitation, isSending] = useConfirmedAction({
     title: status === 'sent' ? 'Email it again?' : 'Email this invitation?',
@@ -42,7 +44,7 @@ export function EmailButton({eventId, guest}: {eventId: string; guest: Guest}) {
       icon={Mail}
       variant="secondary"
       isBusy={isSending}
-      isDisabled={status === 'queued'}
+      isDisabled={!isOnline || status === 'queued'}
       onPress={status === 'no_address' ? requestAddress : sendInvitation}
     />
   );

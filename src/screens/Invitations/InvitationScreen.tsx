@@ -93,7 +93,7 @@ function Invitation(props: {
   );
   return (
     <Screen title={TITLE} footer={footer}>
-      <OfflineNotice action="Emailing it" />
+      <OfflineNotice action="Email" />
       <MailStatusNotice guest={guest} />
       <Pass
         {...props}

@@ -66,7 +66,9 @@ export function Pass({details, guest, code, getQrCodeRef}: PassProps) {
         />
       </Svg>
       <Column gap={2} style={styles.codes}>
-        <GuestQrCode code={code} size={QR_CODE_SIZE} getRef={getQrCodeRef} />
+        <View style={styles.qrCode}>
+          <GuestQrCode code={code} size={QR_CODE_SIZE} getRef={getQrCodeRef} />
+        </View>
         <AppText
           variant="caption"
           color="textSecondary"
@@ -84,10 +86,9 @@ export function Pass({details, guest, code, getQrCodeRef}: PassProps) {
 const styles = StyleSheet.create({
   pass: {borderRadius: RADII.cover, boxShadow: SHADOWS.card},
   cover: {
-    justifyContent: 'flex-end',
-    minHeight: 156,
     margin: -1,
     padding: SPACING.gutter,
+    paddingTop: 82,
     borderTopLeftRadius: RADII.cover,
     borderTopRightRadius: RADII.cover,
   },
@@ -103,5 +104,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.gutter,
     paddingHorizontal: 4,
   },
+  qrCode: {borderRadius: RADII.field, overflow: 'hidden'},
   codeLabel: {marginTop: 8},
 });

@@ -15,6 +15,7 @@ import {getTierColors} from '../../constants/tierStyle';
 import {getTier} from '../../domain/eventDetails';
 import {getMailStatus} from '../../domain/invitationMail';
 import {useMailInvitations} from '../../queries/invitations';
+import {useIsOnline} from '../../sync/hooks';
 import type {EventDetails, Guest} from '../../types/entities';
 import {MAIL_FAILURE_CAUSES} from './labels';
 
@@ -65,6 +66,7 @@ export function RecipientRow({
 
 function RetryButton({eventId, guest}: {eventId: string; guest: Guest}) {
   const {mutateAsync: mailInvitations, isPending} = useMailInvitations(eventId);
+  const isOnline = useIsOnline();
   return (
     <Button
       label="Retry"
@@ -72,6 +74,7 @@ function RetryButton({eventId, guest}: {eventId: string; guest: Guest}) {
       variant="secondary"
       layout="compact"
       isBusy={isPending}
+      isDisabled={!isOnline}
       onPress={() =>
         mailInvitations({guest_id: guest.id}).catch(error =>
           showFailureToast(`Couldn’t email ${guest.name}`, error),
