@@ -31,7 +31,7 @@ func NewService(db *database.DB) Service {
 }
 
 // ParseFile returns the cells of content, whose format is recognised by its signature.
-// An empty sheetName selects a workbook's first visible sheet that has cells.
+// An empty sheetName selects a workbook's first visible sheet that is not a title page.
 func (s Service) ParseFile(ctx context.Context, actor access.Actor, eventID uuid.UUID, content []byte, sheetName string) (openapi.SpreadsheetRows, error) {
 	request := database.EventRequest{Actor: actor, EventID: eventID, Permission: access.EditGuests}
 	if err := s.acquireSlot(ctx, request); err != nil {

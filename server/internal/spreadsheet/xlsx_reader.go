@@ -14,6 +14,9 @@ import (
 	"ropeline/server/internal/openapi"
 )
 
+// A sheet this short can be a title page, so a later sheet with more rows is preferred.
+const maxCoverSheetRowCount = 3
+
 var scientificNotation = regexp.MustCompile(`^\d(\.\d+)?E\+\d+$`)
 
 func readXLSX(ctx context.Context, content []byte, sheetName string) (result openapi.SpreadsheetRows, err error) {
@@ -47,12 +50,19 @@ func readWorkbook(ctx context.Context, workbook *excelize.File, sheetName string
 	if sheetName != "" {
 		candidateNames = []string{sheetName}
 	}
-	for _, result.SheetName = range candidateNames {
-		if result.Rows, err = readSheet(ctx, workbook, result.SheetName); err != nil || len(result.Rows) > 0 {
+	result.Rows = [][]string{}
+	for _, name := range candidateNames {
+		rows, err := readSheet(ctx, workbook, name)
+		if err != nil {
 			return result, err
 		}
+		if result.SheetName == "" || len(rows) > len(result.Rows) {
+			result.SheetName, result.Rows = name, rows
+		}
+		if len(rows) > maxCoverSheetRowCount {
+			break
+		}
 	}
-	result.Rows = [][]string{}
 	return result, nil
 }
 

@@ -90,6 +90,13 @@ func TestDefaultSheetIsTheFirstVisibleOneWithCells(t *testing.T) {
 	assert.Equal(t, expected, mustReadXLSX(t, workbook, ""))
 }
 
+func TestTitlePageIsNotTheDefaultSheet(t *testing.T) {
+	workbook := buildWorkbookWithSheets(t, "About", "Guests")
+	require.NoError(t, workbook.SetSheetCol("Guests", "A2", &[]string{"Ann", "Bo"}))
+
+	assert.Equal(t, "Guests", mustReadXLSX(t, workbook, "").SheetName)
+}
+
 func TestSheetCanBeSelectedByName(t *testing.T) {
 	workbook := buildWorkbookWithSheets(t, "Friday", "Saturday")
 

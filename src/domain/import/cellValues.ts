@@ -39,7 +39,7 @@ export function hasValue(cell: string) {
 
 /** `NaN` unless `cell` is a whole number, such as "2", "+2" or "2.0". */
 export function parseCount(cell: string) {
-  return Number(WHOLE_NUMBER.exec(cell)?.[1]);
+  return Number(WHOLE_NUMBER.exec(cell.normalize('NFKC'))?.[1]);
 }
 
 export function findRsvp(cell: string) {

@@ -12,6 +12,7 @@ test.each([
   ['Party size', '3', 2],
   ['Plus ones', '3', 3],
   ['Plus ones', '2.0', 2],
+  ['Plus ones', '２', 2],
   ['Plus ones', 'n/a', 0],
   ['Plus one', 'Yes', 1],
 ])('%s %j gives %i plus-ones', (title, cell, expected) => {
@@ -48,6 +49,16 @@ test('a repeated header and a total are reported, not imported', () => {
 
   expect(invalidRows.map(row => row.rowNumber)).toEqual([3, 4]);
 });
+
+test.each(['Ember Nights guest list', 'Artists:', '# Friday', '```', '-----'])(
+  'the heading %j is reported, not imported',
+  heading => {
+    expect(previewTable([[heading], ['Franz List']])).toMatchObject({
+      guests: [{name: 'Franz List'}],
+      invalidRows: [{rowNumber: 1}],
+    });
+  },
+);
 
 test('a listed guest is a duplicate whatever the case, accents and word order', () => {
   const listedGuests = [

@@ -12,6 +12,7 @@ import type {OptionCell, OptionField, OptionMatcher} from './cellValues';
 import type {ColumnField} from './columnTitles';
 import type {Table, TableLayout} from './layout';
 
+const HEADING = /^#+\s|^```|^[-=_*]{3,}$|:$|^[^:(]*guest ?list$/i;
 const TOTAL_LABEL = /^((grand |sub)?totals?|sum|summe|gesamt):?$/i;
 /** In these fields, a placeholder such as "Na" or "None" can be the real value. */
 const FREE_TEXT_FIELD = /name|note|tier|list/;
@@ -105,7 +106,11 @@ function findExclusionCause(
   if (header?.every((title, index) => cleanCell(title) === cells[index])) {
     return 'This row repeats the column names';
   }
-  if (TOTAL_LABEL.test(cells.find(Boolean) ?? '') && !values.tier) {
+  const filledCells = cells.filter(Boolean);
+  if (filledCells.length === 1 && HEADING.test(filledCells[0])) {
+    return 'This looks like a heading, not a guest';
+  }
+  if (TOTAL_LABEL.test(filledCells[0]) && !values.tier) {
     return 'This looks like a total, not a guest';
   }
   return values.removed_at && 'This guest was removed from the list';
