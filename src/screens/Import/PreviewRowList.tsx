@@ -1,11 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import {useMemo, useState} from 'react';
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CardSegment} from '../../components/Card';
 import {Chip, ChipRow} from '../../components/Chip';
+import {EmptyState} from '../../components/EmptyState';
 import {Column} from '../../components/Flex';
-import {Notice} from '../../components/Notice';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Skeleton} from '../../components/Skeleton';
 import {READABLE_WIDTH, SPACING} from '../../constants/layout';
@@ -61,10 +62,12 @@ export function PreviewRowList({
   const header = (
     <Column style={styles.header}>
       {children}
-      <SectionHeader
-        title="Guests"
-        action={review.duplicateRows.length > 1 ? duplicateAction : undefined}
-      />
+      {!preview.isEmpty && (
+        <SectionHeader
+          title="Guests"
+          action={review.duplicateRows.length > 1 ? duplicateAction : undefined}
+        />
+      )}
       {filters.length > 2 && (
         <ChipRow>
           {filters.map(name => (
@@ -99,9 +102,10 @@ export function PreviewRowList({
           preview.isReviewing ? (
             <Skeleton />
           ) : (
-            <Notice
-              tone="neutral"
-              message="There are no guests in this list. Try another one."
+            <EmptyState
+              icon={FileSearch}
+              title="No guests in here"
+              message="Each guest needs a row or a line with their name."
             />
           )
         }

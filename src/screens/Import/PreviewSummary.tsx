@@ -24,6 +24,9 @@ export function PreviewSummary({
   if (preview.isReviewing) {
     return <Skeleton cardHeights={[120]} rowCount={0} />;
   }
+  if (preview.isEmpty) {
+    return null;
+  }
   return (
     <Card>
       <Column gap={4}>
@@ -35,7 +38,7 @@ export function PreviewSummary({
         </AppText>
         <Row gap={6} style={styles.badges}>
           {headcount > rows.length && (
-            <Badge label={`${formatCount(headcount)} with plus-ones`} />
+            <Badge label={`${formatCount(headcount)} people`} />
           )}
           {skippedDuplicateCount > 0 && (
             <Badge
@@ -67,7 +70,7 @@ function LimitBar({effect}: {effect: LimitEffect}) {
   return (
     <Column gap={6}>
       <Row isSpread>
-        <AppText variant="small" color="textSecondary">
+        <AppText variant="small" color="textSecondary" numberOfLines={2}>
           {label}
         </AppText>
         <AppText

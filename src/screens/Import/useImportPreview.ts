@@ -77,6 +77,7 @@ export function useImportPreview(
     selection,
     unansweredValues,
     isReviewing: review === EMPTY_REVIEW,
+    isEmpty: Object.values(review).every(rows => rows.length === 0),
     hasNameColumn: hasNameField(layout.fields),
     countQuestionIndex: hasCountQuestion ? countColumnIndex : undefined,
     openQuestionCount: unansweredValues.length + Number(hasCountQuestion),
