@@ -70,9 +70,11 @@ function LimitBar({effect}: {effect: LimitEffect}) {
   return (
     <Column gap={6}>
       <Row isSpread>
-        <AppText variant="small" color="textSecondary" numberOfLines={2}>
-          {label}
-        </AppText>
+        <Column flex={1}>
+          <AppText variant="small" color="textSecondary" numberOfLines={2}>
+            {label}
+          </AppText>
+        </Column>
         <AppText
           variant="smallBold"
           color={isExceeded ? 'error' : 'text'}
