@@ -6,6 +6,9 @@ import {buildUploadRequest, TRANSFER_TIMEOUT_MS} from './upload';
 /** Hermes provides it, but React Native's types omit it. */
 declare function btoa(binaryText: string): string;
 
+/** A batch is one transaction, and check-ins wait for it. */
+export const IMPORT_BATCH_SIZE = 500;
+
 /** Well below the number of arguments that a function call can take. */
 const DECODE_CHUNK_BYTES = 8192;
 

@@ -1,13 +1,10 @@
 import {useEffect, useRef, useState} from 'react';
-import {importGuests} from '../api/spreadsheets';
+import {IMPORT_BATCH_SIZE, importGuests} from '../api/spreadsheets';
 import type {ReviewedRow} from '../domain/import/review';
 import {buildNewGuest} from '../domain/import/selection';
 import type {ImportChoices} from '../domain/import/selection';
 import {generateId} from '../utils/generateId';
 import {useEventMutation} from './useEventMutation';
-
-/** A batch is one transaction, and check-ins wait for it. */
-export const IMPORT_BATCH_SIZE = 500;
 
 interface UploadRequest {
   rows: readonly ReviewedRow[];

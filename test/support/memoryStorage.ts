@@ -7,7 +7,8 @@ export class MemoryStorage {
   isFull = false;
   /** A read of a matching key rejects. */
   unreadableKeyPattern: RegExp | null = null;
-  onWrite?: () => void;
+  /** A removal passes no values. */
+  onWrite?: (writtenValues: string[]) => void;
   pendingCallCount = 0;
 
   findKeys(pattern: RegExp) {
@@ -55,11 +56,11 @@ export class MemoryStorage {
     Object.entries(entries).forEach(([key, value]) =>
       this.values.set(key, value),
     );
-    this.onWrite?.();
+    this.onWrite?.(Object.values(entries));
   }
 
   private removeValues(keys: string[]) {
     keys.forEach(key => this.values.delete(key));
-    this.onWrite?.();
+    this.onWrite?.([]);
   }
 }

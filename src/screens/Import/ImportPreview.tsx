@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {IMPORT_BATCH_SIZE} from '../../api/spreadsheets';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {useHeadcountGuard} from '../../components/headcount/useHeadcountGuard';
@@ -9,7 +10,7 @@ import {buildNewGuest} from '../../domain/import/selection';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useIsTapGuardActive} from '../../hooks/useIsTapGuardActive';
-import {IMPORT_BATCH_SIZE, useGuestUpload} from '../../queries/guestImport';
+import {useGuestUpload} from '../../queries/guestImport';
 import {useIsOnline} from '../../sync/hooks';
 import type {EventView} from '../../types/eventView';
 import {formatQuantity} from '../../utils/formatNumber';
