@@ -1161,10 +1161,11 @@ components:
         cost: {type: string}
     EventSummary:
       type: object
-      required: [event, role, total_headcount, checked_in_headcount]
+      required: [event, role, sync_epoch, total_headcount, checked_in_headcount]
       properties:
         event: {$ref: '#/components/schemas/Event'}
         role: {$ref: '#/components/schemas/Role'}
+        sync_epoch: {type: string, format: uuid}
         total_headcount: {type: integer}
         checked_in_headcount: {type: integer}
     EventSummaries:

@@ -21,6 +21,8 @@ export class EventCollection {
   readonly syncsByEventId = new Map<string, EventSync>();
   private summaries: EventSummary[] | null = null;
   private failureCode: FailureCode | null = null;
+  /** Events whose stored replica may hold rows that the member can no longer see. */
+  private readonly obsoleteEventIds = new Set<string>();
   private readonly saveSummaries: StorageWriter;
 
   readonly refreshList = createCoalescedTask(async () => {
@@ -38,10 +40,8 @@ export class EventCollection {
   ) {
     const {storage, userId, monitor} = context;
     this.saveSummaries = monitor.createWriter('event_list_write', async () => {
-      await removeOtherReplicas(
-        storage,
-        userId,
-        eventId => this.isListed(eventId) || this.syncsByEventId.has(eventId),
+      await removeOtherReplicas(storage, userId, eventId =>
+        this.isReplicaRetained(eventId),
       );
       await writeValue(storage, getEventListKey(userId), this.summaries);
     });
@@ -136,6 +136,14 @@ export class EventCollection {
     );
   }
 
+  /** An event that is in use replaces or erases its replica itself. */
+  private isReplicaRetained(eventId: string) {
+    return (
+      this.syncsByEventId.has(eventId) ||
+      (this.isListed(eventId) && !this.obsoleteEventIds.has(eventId))
+    );
+  }
+
   private async fetchList() {
     try {
       const summaries = await fetchEventSummaries(
@@ -156,22 +164,21 @@ export class EventCollection {
     }
   }
 
-  /**
-   * Starts syncing each current or upcoming event, and each one whose access is
-   * back. A past event syncs if its role changed, which may erase its replica.
-   */
+  /** Starts syncing each current or upcoming event, and each one whose access is back. */
   private setSummaries(summaries: EventSummary[]) {
-    const previousRoles = new Map(
-      this.summaries?.map(({event, role}) => [event.id, role]),
+    const previousEpochs = new Map(
+      this.summaries?.map(({event, sync_epoch}) => [event.id, sync_epoch]),
     );
     this.summaries = summaries;
-    for (const {event, role} of summaries) {
-      const hasNewRole = (previousRoles.get(event.id) ?? role) !== role;
+    for (const {event, sync_epoch} of summaries) {
+      if ((previousEpochs.get(event.id) ?? sync_epoch) !== sync_epoch) {
+        this.obsoleteEventIds.add(event.id);
+      }
       const sync = this.syncsByEventId.get(event.id);
       const hasEnded =
         Date.parse(event.ends_at) + OVERRUN_MS <
         this.context.clock.getCurrentTime();
-      if (sync ? sync.hasLostAccess : !hasEnded || hasNewRole) {
+      if (sync ? sync.hasLostAccess : !hasEnded) {
         this.pullEvent(event.id);
       }
     }

@@ -94,6 +94,25 @@ test('a guest who is moved off a promoter’s list is erased from that phone', a
   expect(phone.storage.containsText(guest.name)).toBe(false);
 });
 
+test('a promoter’s phone erases a lost list of a past event that is not open', async () => {
+  const event = await createEvent(PAST_SCHEDULE);
+  const guest = await event.addGuest();
+  const otherList = await event.addList('Crew');
+  const promoter = await event.addMember('promoter');
+  const phone = await openPhone(event, promoter);
+  await phone.killApp();
+  expect(phone.storage.containsText(guest.name)).toBe(true);
+
+  await event.owner.api.put(`/memberships/${promoter.membershipId}`, {
+    role: 'promoter',
+    list_ids: [otherList.id],
+  });
+  await phone.launchApp();
+  await phone.waitUntilIdle();
+
+  expect(phone.storage.containsText(guest.name)).toBe(false);
+});
+
 test('a removed member loses the event, and keeps unsent changes as named problems', async () => {
   const {event, member, phone} = await openMemberPhone('door');
   phone.addGuest({name: 'Ben Castillo'});

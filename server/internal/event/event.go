@@ -26,7 +26,7 @@ func (s Service) ListEvents(ctx context.Context, actor access.Actor) (summaries 
 	err = s.DB.RunAsUser(ctx, actor, func(tx *gorm.DB) error {
 		summaries, err = database.QueryDocument[[]openapi.EventSummary](tx, `
 			SELECT coalesce(json_agg(summary), '[]') FROM (
-				SELECT e.document AS event, m.role, c.total_headcount, c.checked_in_headcount
+				SELECT e.document AS event, m.role, m.sync_epoch, c.total_headcount, c.checked_in_headcount
 				FROM memberships m
 				JOIN event_documents e ON e.id = m.event_id
 				JOIN event_counters c ON c.event_id = m.event_id

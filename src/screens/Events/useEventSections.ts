@@ -40,6 +40,7 @@ function applyLiveData(
   }
   const {details, counts} = state.view;
   return {
+    ...summary,
     event: details.event,
     role: details.membership.role,
     total_headcount: counts.listedCount,
