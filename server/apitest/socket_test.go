@@ -21,6 +21,23 @@ func TestSocketAnnouncesAnotherMembersChange(t *testing.T) {
 	assert.Equal(t, owner.eventID, waitForMessage[openapi.EventChangedMessage](socket).EventID)
 }
 
+func TestSocketsPastTheNoticeRateAreStillNotified(t *testing.T) {
+	t.Parallel()
+	server := startServerWithSettings(t, map[string]string{"NOTICES_PER_SECOND": "20"})
+	owner := signUpOnServer(t, server, generateEmail()).createEvent(buildEventInput())
+	// The first 100 notices are the limiter's burst.
+	sockets := make([]socketClient, 110)
+	for index := range sockets {
+		sockets[index] = owner.connectSocketWithRetry()
+	}
+
+	owner.addGuest(0)
+
+	for _, socket := range sockets {
+		assert.Equal(t, owner.eventID, waitForMessage[openapi.EventChangedMessage](socket).EventID)
+	}
+}
+
 func TestSocketClosesOnAnInvalidToken(t *testing.T) {
 	t.Parallel()
 

@@ -30,6 +30,8 @@ type Config struct {
 	// for a venue whose doors all share one account.
 	UserRequestsPerMinute int `env:"USER_REQUESTS_PER_MINUTE" envDefault:"60000"`
 	SocketsPerUser        int `env:"SOCKETS_PER_USER" envDefault:"250"`
+	// NoticesPerSecond bounds the pulls that one server triggers, however many devices it serves.
+	NoticesPerSecond int `env:"NOTICES_PER_SECOND" envDefault:"1000"`
 
 	Database Database
 	Redis    Redis

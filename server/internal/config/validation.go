@@ -18,6 +18,7 @@ func validateSettings(settings Config) error {
 		checkMinimum("AUTH_ATTEMPTS_PER_ADDRESS", settings.AuthAttemptsPerAddress, 1),
 		checkMinimum("USER_REQUESTS_PER_MINUTE", settings.UserRequestsPerMinute, 1),
 		checkMinimum("SOCKETS_PER_USER", settings.SocketsPerUser, 1),
+		checkMinimum("NOTICES_PER_SECOND", settings.NoticesPerSecond, 1),
 		checkMinimum("DATABASE_MAX_CONNECTIONS", settings.Database.MaxConnections, 1),
 	}
 	if settings.BcryptCost < bcrypt.MinCost || settings.BcryptCost > bcrypt.MaxCost {

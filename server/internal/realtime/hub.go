@@ -6,16 +6,22 @@ import (
 
 	"github.com/gofiber/contrib/websocket"
 	"github.com/google/uuid"
+	"golang.org/x/time/rate"
 
 	"ropeline/server/internal/database"
 	"ropeline/server/internal/token"
 )
+
+// noticeBurst is the number of sockets that an idle server notifies without delay.
+const noticeBurst = 100
 
 // Hub holds this server's authenticated sockets and routes notices to them.
 type Hub struct {
 	db             *database.DB
 	tokens         token.Signer
 	socketsPerUser int
+	// noticeLimiter spaces the change notices of all sockets, because each one causes a pull.
+	noticeLimiter *rate.Limiter
 
 	mutex        sync.RWMutex
 	isSubscribed bool
@@ -24,10 +30,11 @@ type Hub struct {
 }
 
 // NewHub returns a Hub, which accepts sockets while Run has a subscription.
-func NewHub(db *database.DB, tokens token.Signer, socketsPerUser int) *Hub {
+func NewHub(db *database.DB, tokens token.Signer, socketsPerUser, noticesPerSecond int) *Hub {
 	return &Hub{
 		db: db, tokens: tokens, socketsPerUser: socketsPerUser,
-		clients: map[*client]struct{}{}, socketCounts: map[uuid.UUID]int{},
+		noticeLimiter: rate.NewLimiter(rate.Limit(noticesPerSecond), noticeBurst),
+		clients:       map[*client]struct{}{}, socketCounts: map[uuid.UUID]int{},
 	}
 }
 

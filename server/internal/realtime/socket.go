@@ -60,6 +60,8 @@ func (h *Hub) ServeSocket(connection *websocket.Conn) {
 func (h *Hub) writeUntilClosed(connection *websocket.Conn, connected *client, expiresAt time.Time) int {
 	heartbeats := time.Tick(heartbeatInterval)
 	expiry := time.After(time.Until(expiresAt))
+	// Set while the socket waits for its turn. Changes in that time share one notice.
+	var noticeDue <-chan time.Time
 
 	err := h.reloadMemberships(connected)
 	if err == nil {
@@ -77,6 +79,11 @@ func (h *Hub) writeUntilClosed(connection *websocket.Conn, connected *client, ex
 		case alert := <-connected.alerts:
 			err = writeMessage(connection, alert)
 		case <-connected.eventsChanged:
+			if noticeDue == nil {
+				noticeDue = time.After(h.noticeLimiter.Reserve().Delay())
+			}
+		case <-noticeDue:
+			noticeDue = nil
 			err = writeEventChanges(connection, connected.takeChangedEvents())
 		case <-connected.userChanged:
 			if err = h.reloadMemberships(connected); err == nil {

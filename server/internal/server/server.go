@@ -29,7 +29,7 @@ type Listeners struct {
 // Serve accepts connections until ctx ends, then finishes the requests and jobs in progress.
 func Serve(ctx context.Context, listeners Listeners, dependencies *platform.Dependencies, options httpapi.Options) error {
 	settings := dependencies.Config
-	hub := realtime.NewHub(dependencies.DB, dependencies.Tokens, settings.SocketsPerUser)
+	hub := realtime.NewHub(dependencies.DB, dependencies.Tokens, settings.SocketsPerUser, settings.NoticesPerSecond)
 	serverMetrics := metrics.New(dependencies.DB.Pool, hub.CountSockets)
 	app := httpapi.NewApp(dependencies, hub, serverMetrics, options)
 	runner := jobs.Runner{
