@@ -1,8 +1,7 @@
 import type {KeyValueStorage} from '../services/storage';
-import type {EventDetails, Guest, Schemas} from '../types/entities';
+import type {EventDetails, Schemas} from '../types/entities';
+import {GuestShards} from './guestShards';
 
-/** A typical shard has 100 to 150 kB; Android limits a value to about 2 MB. */
-const GUESTS_PER_SHARD = 200;
 const SHARDS_PER_READ = 25;
 /** The server purges tombstones after 30 days; an older replica may have missed some. */
 const MAX_AGE_MS = 29 * 24 * 60 * 60 * 1_000;
@@ -25,13 +24,9 @@ export interface ReplicaHeader {
   serverArrivedCount: number;
 }
 
-type Shard = Map<string, Guest>;
-
 /** The rows of one event that the server has confirmed. */
 export class Replica {
-  private readonly shards: Shard[] = [];
-  private readonly shardIndexesById = new Map<string, number>();
-  private changedShardIndexes = new Set<number>();
+  readonly guests = new GuestShards();
 
   private constructor(
     readonly keyPrefix: string,
@@ -62,25 +57,10 @@ export class Replica {
       const keys = shardKeys.splice(0, SHARDS_PER_READ);
       const values = await storage.getMany(keys);
       keys.forEach(key =>
-        replica.appendShard(JSON.parse(values[key] ?? 'null')),
+        replica.guests.appendShard(JSON.parse(values[key] ?? 'null')),
       );
     }
     return replica;
-  }
-
-  get guestCount() {
-    return this.shardIndexesById.size;
-  }
-
-  getGuest(guestId: string): Guest | undefined {
-    const shardIndex = this.shardIndexesById.get(guestId);
-    return shardIndex === undefined
-      ? undefined
-      : this.shards[shardIndex].get(guestId);
-  }
-
-  getGuestIds(): Iterable<string> {
-    return this.shardIndexesById.keys();
   }
 
   /** Whether `page` shows that the event must be downloaded again. */
@@ -97,9 +77,9 @@ export class Replica {
     this.header = buildHeader(page, this.header);
     for (const change of page.guests) {
       if ('name' in change) {
-        this.putGuest(change);
+        this.guests.putGuest(change);
       } else {
-        this.removeGuest(change.id);
+        this.guests.removeGuest(change.id);
       }
     }
   }
@@ -108,68 +88,14 @@ export class Replica {
    * Writes the changed shards and the cursor in one transaction. Calls must not
    * overlap. After a failure, the next call writes the same shards.
    */
-  async writeChanges(storage: KeyValueStorage) {
-    const shardIndexes = this.changedShardIndexes;
-    this.changedShardIndexes = new Set();
-    const values = {
-      [`${this.keyPrefix}header`]: JSON.stringify({
-        ...this.header,
-        shardCount: this.shards.length,
+  writeChanges(storage: KeyValueStorage) {
+    const header = {...this.header, shardCount: this.guests.shardCount};
+    return this.guests.writeChanges(this.keyPrefix, shardValues =>
+      storage.setMany({
+        [`${this.keyPrefix}header`]: JSON.stringify(header),
+        ...shardValues,
       }),
-    };
-    for (const index of shardIndexes) {
-      values[this.keyPrefix + index] = JSON.stringify([
-        ...this.shards[index].values(),
-      ]);
-    }
-    try {
-      await storage.setMany(values);
-    } catch (error) {
-      shardIndexes.forEach(index => this.changedShardIndexes.add(index));
-      throw error;
-    }
-  }
-
-  private putGuest(guest: Guest) {
-    const shardIndex =
-      this.shardIndexesById.get(guest.id) ?? this.allocateShardIndex();
-    this.shards[shardIndex].set(guest.id, guest);
-    this.shardIndexesById.set(guest.id, shardIndex);
-    this.changedShardIndexes.add(shardIndex);
-  }
-
-  private removeGuest(guestId: string) {
-    const shardIndex = this.shardIndexesById.get(guestId);
-    if (shardIndex !== undefined) {
-      this.shards[shardIndex].delete(guestId);
-      this.shardIndexesById.delete(guestId);
-      this.changedShardIndexes.add(shardIndex);
-    }
-  }
-
-  private allocateShardIndex() {
-    const lastShard = this.shards.at(-1);
-    if (!lastShard || lastShard.size >= GUESTS_PER_SHARD) {
-      this.shards.push(new Map());
-    }
-    return this.shards.length - 1;
-  }
-
-  private appendShard(guests: Guest[] | null) {
-    if (
-      !Array.isArray(guests) ||
-      !guests.every(guest => guest?.name && guest.check_ins)
-    ) {
-      throw new Error(
-        `Replica shard ${this.shards.length} is missing or malformed`,
-      );
-    }
-    const shard: Shard = new Map();
-    for (const guest of guests) {
-      shard.set(guest.id, guest);
-      this.shardIndexesById.set(guest.id, this.shards.length);
-    }
-    this.shards.push(shard);
+    );
   }
 }
 

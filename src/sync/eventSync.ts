@@ -4,6 +4,7 @@ import {fetchChanges} from '../api/sync';
 import {ReplicaStore} from '../db/replicaStore';
 import type {Schemas} from '../types/entities';
 import {createCoalescedTask} from '../utils/coalescedTask';
+import {runInSlices} from '../utils/runInSlices';
 import type {SyncContext} from './context';
 import type {StorageWriter} from './failureMonitor';
 import type {Outbox} from './outbox';
@@ -23,6 +24,7 @@ export class EventSync {
   private readonly saveReplicas: StorageWriter;
   private readonly loading: Promise<void>;
   private projection: Projection | null = null;
+  private isLoaded = false;
   private pageSize = MAX_PAGE_SIZE;
 
   readonly pullChanges = createCoalescedTask(async () => {
@@ -69,13 +71,24 @@ export class EventSync {
 
   /** Recomputes the given guests, or all of them after the replica was replaced. */
   updateProjection(guestIds: readonly string[]) {
+    if (!this.isLoaded) {
+      return;
+    }
     const {current} = this.replicas;
-    if (this.projection?.replica === current) {
-      this.projection.updateGuests(guestIds, this.getOutboxEntries());
+    const entries = this.getOutboxEntries();
+    if (!current) {
+      this.projection = null;
+    } else if (this.projection?.replica === current) {
+      this.projection.updateGuests(guestIds, entries);
     } else {
-      this.projection =
-        current &&
-        new Projection(current, this.context.userId, this.getOutboxEntries());
+      this.projection = new Projection(current, this.context.userId);
+      this.projection.updateGuests(
+        [
+          ...current.guests.getGuestIds(),
+          ...entries.map(entry => entry.guestId),
+        ],
+        entries,
+      );
     }
   }
 
@@ -95,7 +108,18 @@ export class EventSync {
     await this.replicas.loadReplicas(reportError).catch(reportError);
     this.lastPageAt = this.lastSyncedAt;
     this.context.clock.recordServerTime(this.lastSyncedAt ?? 0);
-    this.updateProjection([]);
+    if (this.replicas.current) {
+      const projection = new Projection(
+        this.replicas.current,
+        this.context.userId,
+      );
+      await new Promise(resolve =>
+        runInSlices(projection.loadReplica(), resolve),
+      );
+      this.projection = projection;
+    }
+    this.isLoaded = true;
+    this.updateProjection(this.getOutboxEntries().map(entry => entry.guestId));
     this.context.publishState();
   }
 
@@ -123,6 +147,9 @@ export class EventSync {
       }
       this.applyPage(page);
     } while (page.has_more);
+    if (this.projection) {
+      runInSlices(this.projection.prepareSearch());
+    }
 
     // A server that is behind its own earlier reply was restored from a backup.
     const {cursor} = page;

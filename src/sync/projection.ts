@@ -7,7 +7,9 @@ import {NameIndex} from '../domain/search/nameIndex';
 import type {Guest} from '../types/entities';
 import type {EventView, GuestIndex} from '../types/eventView';
 
-/** A replica with the outbox applied on top, updated one guest at a time. */
+const GUESTS_PER_STEP = 500;
+
+/** A replica with the outbox applied on top. It starts empty, and updates one guest at a time. */
 export class Projection {
   private readonly guestsById = new Map<string, Guest>();
   private readonly idsByCode = new Map<string, string>();
@@ -19,13 +21,21 @@ export class Projection {
   constructor(
     readonly replica: Replica,
     private readonly userId: string,
-    entries: readonly OutboxEntry[],
-  ) {
-    this.updateGuests(replica.getGuestIds(), entries);
-    this.updateGuests(
-      entries.map(entry => entry.guestId),
-      entries,
-    );
+  ) {}
+
+  /** Projects every guest of the replica in short steps, without the outbox. */
+  *loadReplica() {
+    const guestIds = [...this.replica.guests.getGuestIds()];
+    for (let index = 0; index < guestIds.length; index += GUESTS_PER_STEP) {
+      this.updateGuests(guestIds.slice(index, index + GUESTS_PER_STEP), []);
+      yield;
+    }
+    yield* this.prepareSearch();
+  }
+
+  /** The steps that the next search or guest list would otherwise run at once. */
+  prepareSearch() {
+    return this.names.sortBuckets();
   }
 
   /** `entries` are all of the event's outbox entries. */
@@ -37,7 +47,7 @@ export class Projection {
         guestId,
         guestEntries
           ? this.applyEntries(guestId, guestEntries)
-          : this.replica.getGuest(guestId),
+          : this.replica.guests.getGuest(guestId),
       );
     }
   }
@@ -55,7 +65,7 @@ export class Projection {
     const download = isComplete
       ? null
       : {
-          loadedGuestCount: this.replica.guestCount,
+          loadedGuestCount: this.replica.guests.guestCount,
           totalGuestCount: header.serverGuestCount,
         };
 
@@ -83,7 +93,8 @@ export class Projection {
       entry => !isEntryConfirmed(entry, confirmedRevision),
     );
     return applyOperations(
-      this.replica.getGuest(guestId) ?? this.rebuildDeletedGuest(entries),
+      this.replica.guests.getGuest(guestId) ??
+        this.rebuildDeletedGuest(entries),
       entries
         .filter(entry => entry.delivery.status !== 'rejected')
         .map(entry => entry.operation),

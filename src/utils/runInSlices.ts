@@ -6,7 +6,7 @@ const SLICE_DURATION_MS = 40;
  */
 export function runInSlices<Result>(
   steps: Iterator<void, Result>,
-  onComplete: (result: Result) => void,
+  onComplete?: (result: Result) => void,
 ) {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -17,7 +17,7 @@ export function runInSlices<Result>(
       step = steps.next();
     }
     if (step.done) {
-      onComplete(step.value);
+      onComplete?.(step.value);
     } else {
       timer = setTimeout(runSlice, 0);
     }

@@ -108,5 +108,7 @@ export function buildView({
       ],
     },
   } as Schemas['Changes'];
-  return new Projection(Replica.createFromPage('', page), 'maya', []).getView();
+  const projection = new Projection(Replica.createFromPage('', page), 'maya');
+  projection.updateGuests(projection.replica.guests.getGuestIds(), []);
+  return projection.getView();
 }

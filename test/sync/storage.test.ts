@@ -180,13 +180,13 @@ test('a tombstone erases its guest from storage', async () => {
   expect(phone.storage.containsText(guest.id)).toBe(false);
 });
 
-test('a check-in rewrites only its guest’s shard', async () => {
+test('a check-in rewrites only the last shard', async () => {
   const event = await createEvent();
   await event.upgradePlan();
   const phone = await openPhone(event);
   const [guestId] = phone.addNumberedGuests(201);
   await phone.synchronizeEvent();
-  phone.storage.overwriteValues(/replicas.*\/1$/, 'unchanged shard');
+  phone.storage.overwriteValues(/replicas.*\/0$/, 'unchanged shard');
 
   const {checkInId} = phone.checkInGuest(guestId);
   await phone.synchronizeEvent();

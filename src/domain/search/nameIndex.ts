@@ -1,29 +1,24 @@
 import type {Guest} from '../../types/entities';
 import type {GuestSearchResult} from '../../types/eventView';
+import {NameBucket} from './nameBucket';
+import type {NameEntry} from './nameBucket';
 import {buildSearchKey, parseNameQuery} from './nameQuery';
 import type {KeyMatcher} from './nameQuery';
 import {getNameIdentity} from './normalizeName';
-import {SubstringFinder} from './substringFinder';
 
 const MAX_SIMILAR_MATCHES = 20;
 /** With more matches than this, nobody scrolls down to the similar names. */
 const MAX_MATCHES_WITH_SIMILAR = 50;
-/** Above this many new entries, one sort is faster than single insertions. */
-const MAX_SINGLE_INSERTIONS = 100;
+/** A search key starts with a space, so this covers the name's first character. */
+const BUCKET_PREFIX_LENGTH = 2;
 
-interface Entry {
-  searchKey: string;
-  guest: Guest;
-}
-
-/** Keeps the listed guests in name order. It sorts when it is next read. */
+/**
+ * Keeps the listed guests in name order, in one bucket per first character, so
+ * that a changed name sorts only its own bucket again.
+ */
 export class NameIndex {
-  private readonly entriesById = new Map<string, Entry>();
-  private sortedEntries: Entry[] = [];
-  private addedEntries: Entry[] = [];
-  private hasRemovedEntries = false;
-  /** Covers `sortedEntries`. It is rebuilt by the first search after a name changes. */
-  private finder: SubstringFinder | null = null;
+  private readonly entriesById = new Map<string, NameEntry>();
+  private readonly bucketsByPrefix = new Map<string, NameBucket>();
 
   /** `undefined` removes the guest. */
   setGuest(guestId: string, guest: Guest | undefined) {
@@ -32,20 +27,30 @@ export class NameIndex {
       entry.guest = guest;
       return;
     }
-    this.finder = null;
     if (entry) {
       this.entriesById.delete(guestId);
-      this.hasRemovedEntries = true;
+      this.getBucket(entry.searchKey).removeEntry(entry);
     }
     if (guest) {
       const addedEntry = {searchKey: buildSearchKey(guest.name), guest};
       this.entriesById.set(guestId, addedEntry);
-      this.addedEntries.push(addedEntry);
+      this.getBucket(addedEntry.searchKey).addEntry(addedEntry);
+    }
+  }
+
+  /** Sorts ahead of the next read, one bucket per step. */
+  *sortBuckets() {
+    for (const bucket of this.bucketsByPrefix.values()) {
+      bucket.sortEntries();
+      yield;
     }
   }
 
   getGuests(): Guest[] {
-    return this.getSortedEntries().map(entry => entry.guest);
+    // flatMap copies element by element, which is several times slower.
+    return ([] as Guest[]).concat(
+      ...this.getOrderedBuckets().map(bucket => bucket.getGuests()),
+    );
   }
 
   searchByName(text: string): GuestSearchResult {
@@ -71,59 +76,28 @@ export class NameIndex {
     return candidates.filter(guest => getNameIdentity(guest.name) === identity);
   }
 
-  private findGuests({substrings, isMatch}: KeyMatcher, limit = Infinity) {
-    const entries = this.getSortedEntries();
-    this.finder ??= new SubstringFinder(entries.map(entry => entry.searchKey));
+  private findGuests(matcher: KeyMatcher, limit = Infinity) {
     const guests: Guest[] = [];
-    for (const index of this.finder.findIndexes(substrings)) {
-      if (guests.length === limit) {
-        break;
-      }
-      if (isMatch(entries[index].searchKey)) {
-        guests.push(entries[index].guest);
+    for (const bucket of this.getOrderedBuckets()) {
+      if (guests.length < limit) {
+        bucket.appendMatches(matcher, guests, limit);
       }
     }
     return guests;
   }
 
-  private getSortedEntries() {
-    if (this.addedEntries.length > MAX_SINGLE_INSERTIONS) {
-      this.sortedEntries = this.sortedEntries
-        .concat(this.addedEntries)
-        .sort(compareEntries);
-    } else {
-      this.addedEntries.forEach(entry =>
-        insertSorted(this.sortedEntries, entry),
-      );
+  private getBucket(searchKey: string) {
+    const prefix = searchKey.slice(0, BUCKET_PREFIX_LENGTH);
+    let bucket = this.bucketsByPrefix.get(prefix);
+    if (!bucket) {
+      bucket = new NameBucket();
+      this.bucketsByPrefix.set(prefix, bucket);
     }
-    if (this.hasRemovedEntries) {
-      this.sortedEntries = this.sortedEntries.filter(
-        entry => this.entriesById.get(entry.guest.id) === entry,
-      );
-    }
-    this.addedEntries = [];
-    this.hasRemovedEntries = false;
-    return this.sortedEntries;
+    return bucket;
   }
-}
 
-function compareEntries(first: Entry, second: Entry) {
-  if (first.searchKey === second.searchKey) {
-    return first.guest.id < second.guest.id ? -1 : 1;
+  private getOrderedBuckets() {
+    const prefixes = [...this.bucketsByPrefix.keys()].sort();
+    return prefixes.map(prefix => this.getBucket(prefix));
   }
-  return first.searchKey < second.searchKey ? -1 : 1;
-}
-
-function insertSorted(entries: Entry[], entry: Entry) {
-  let lowIndex = 0;
-  let highIndex = entries.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (compareEntries(entries[middleIndex], entry) < 0) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  entries.splice(lowIndex, 0, entry);
 }
