@@ -76,11 +76,8 @@ func createLists(tx *gorm.DB, eventID uuid.UUID, samples []sampleList, generator
 		if index > 0 {
 			list = model.GuestList{EventID: eventID, ID: uuid.New(), Name: sample.name}
 		}
-		listRows, headcount := generator.generateGuests(sample, list.ID, tierIDs)
-		rows = append(rows, listRows...)
-		if sample.spareCapacity != nil {
-			list.Capacity = new(headcount + *sample.spareCapacity)
-		}
+		list.Capacity = sample.capacity
+		rows = append(rows, generator.generateGuests(sample, list.ID, tierIDs)...)
 		if sample.isPromoterList {
 			promoterListID = list.ID
 		}

@@ -25,10 +25,10 @@ type sampleEvent struct {
 }
 
 type sampleList struct {
-	name       string
-	guestCount int
-	// spareCapacity is added to the list's headcount to give its capacity. nil means no capacity.
-	spareCapacity *int
+	name      string
+	headcount int
+	// capacity is nil for a list without a limit.
+	capacity *int
 	// tierIndexes is the distribution from which each guest's tier is drawn.
 	tierIndexes    []int
 	isPromoterList bool
@@ -37,7 +37,10 @@ type sampleList struct {
 var (
 	firstNames = strings.Fields(`Amara Ben Chloé Dev Elif Finn Grace Hana Ibrahim José Josefine Josie Kofi Lena Łukasz
 		Mateo Nadia Oskar Priya Quentin Rosa Søren Tariq Uma Viktor Wei Ximena Yusuf Zoë Jonas Aiko Björn Camille Dmitri
-		Esther Farid Giulia Hugo Imani Kai`)
+		Esther Farid Giulia Hugo Imani Kai Adele Bruno Carmen Dario Edith Felix Gwen Henrik Ida Jamal Keira Leon Mila Nico
+		Olga Pablo Rafael Sana Tomás Una Vera Wanda Yara Zain Anton Bianca Caleb Dalia Emil Freya Gabriel Helena Isaac Jade
+		Kenji Lucia Marek Naomi Otis Petra Rhea Simone Talia Umar Vince Willa Xavier Yuki Zara Arjun Bea Cyrus Daphne Enzo
+		Fatima Gideon Hollie Iris Joel Kira Lars Maeve Nils Odile Paloma Remy Stellan Tess`)
 	lastNames = strings.Fields(`Okafor Castillo Martin Malhotra Yılmaz O’Brien Liu Sato Diallo Álvarez Berg Tan Mensah
 		Joseph Kowalski Rossi Petrova Lindgren Nair Dubois Ferreira Østergaard Aziz Novák Chen Müller Weber Nguyễn Kim
 		Strauß Papadopoulos Smith-Jones Abara Virtanen Cohen Murphy Silva Hassan Park Andersson Ivanov`)
@@ -54,39 +57,51 @@ var (
 	mixedTiers          = append(make([]int, 16), vipTier, vipTier, vipTier, superVIPTier)
 )
 
+// timeZones has one zone without daylight saving time for each UTC offset, modulo 24 hours.
+var timeZones = strings.Fields(`Atlantic/Reykjavik Africa/Lagos Africa/Johannesburg Europe/Istanbul Asia/Dubai Asia/Tashkent
+	Asia/Dhaka Asia/Bangkok Asia/Singapore Asia/Tokyo Australia/Brisbane Pacific/Noumea Pacific/Fiji Pacific/Tongatapu
+	Pacific/Honolulu Pacific/Gambier Pacific/Pitcairn America/Phoenix America/Mexico_City America/Bogota
+	America/Puerto_Rico America/Sao_Paulo America/Noronha Atlantic/Cape_Verde`)
+
+// findEveningTimeZone returns the zone in which startsAt, a whole hour, is 21:00.
+// It makes the event in progress an evening event at any time of seeding.
+func findEveningTimeZone(startsAt time.Time) string {
+	const localStartHour = 21
+	return timeZones[(localStartHour-startsAt.UTC().Hour()+24)%24]
+}
+
 func listSampleEvents() []sampleEvent {
-	doorsOpenAt := time.Now().Add(-2 * time.Hour).Truncate(15 * time.Minute)
-	eveningAt := time.Now().Truncate(24 * time.Hour).Add(19 * time.Hour)
+	doorsOpenAt := time.Now().UTC().Add(-100 * time.Minute).Truncate(time.Hour)
 	return []sampleEvent{
 		{
-			input: buildEventInput("Ember Nights", "The Foundry", doorsOpenAt, 350, "20", "1800"),
+			input: buildEventInput("Ember Nights", "The Foundry", doorsOpenAt, 400, "20", "1800"),
 			plan:  openapi.PlanFull,
 			lists: []sampleList{
-				{guestCount: 190, spareCapacity: new(20), tierIndexes: mixedTiers},
-				{name: "Noor’s list", guestCount: 40, spareCapacity: new(0), tierIndexes: mixedTiers, isPromoterList: true},
-				{name: "Artists & crew", guestCount: 20, spareCapacity: new(10), tierIndexes: []int{standardTier, artistTier}},
+				{headcount: 284, capacity: new(300), tierIndexes: mixedTiers},
+				{name: "Noor’s list", headcount: 50, capacity: new(50), tierIndexes: mixedTiers, isPromoterList: true},
+				{name: "Artists & crew", headcount: 28, capacity: new(40), tierIndexes: []int{standardTier, artistTier}},
 			},
 			arrivalRate: 0.68,
 		},
 		{
-			input: buildEventInput("Harbour Sessions", "Pier 9", eveningAt.AddDate(0, 0, 8), 400, "25", "3200"),
+			input: buildEventInput("Harbour Sessions", "Pier 9", doorsOpenAt.AddDate(0, 0, 8), 250, "25", "3200"),
 			plan:  openapi.PlanFull,
 			lists: []sampleList{
-				{guestCount: 60, tierIndexes: mixedTiers},
-				{name: "Noor’s list", guestCount: 30, spareCapacity: new(15), tierIndexes: mixedTiers, isPromoterList: true},
+				{headcount: 96, tierIndexes: mixedTiers},
+				{name: "Noor’s list", headcount: 45, capacity: new(60), tierIndexes: mixedTiers, isPromoterList: true},
 			},
 		},
 		{
-			input: buildEventInput("Gallery Preview", "Studio K", eveningAt.AddDate(0, 0, 20), 100, "0", "250"),
+			input: buildEventInput("Gallery Preview", "Studio K", doorsOpenAt.AddDate(0, 0, 20), 100, "0", "250"),
 			plan:  openapi.PlanFree,
-			lists: []sampleList{{guestCount: 12, tierIndexes: mixedTiers, isPromoterList: true}},
+			lists: []sampleList{{headcount: 19, tierIndexes: mixedTiers, isPromoterList: true}},
 		},
 	}
 }
 
 func buildEventInput(name, venue string, startsAt time.Time, capacity int, ticketPrice, cost string) openapi.EventInput {
 	return openapi.EventInput{
-		Name: name, Venue: venue, StartsAt: startsAt, EndsAt: startsAt.Add(6 * time.Hour), TimeZone: "Europe/Berlin",
+		Name: name, Venue: venue, StartsAt: startsAt, EndsAt: startsAt.Add(6 * time.Hour), TimeZone: findEveningTimeZone(startsAt),
 		Capacity: capacity, TicketPrice: ticketPrice, Cost: cost, Currency: "EUR",
 	}
 }
