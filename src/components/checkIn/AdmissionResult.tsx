@@ -1,16 +1,17 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {
   getRemainingHeadcount,
   needsOverCapacityConfirmation,
 } from '../../domain/checkIn';
+import type {Admission} from '../../domain/checkIn';
 import type {Guest} from '../../types/entities';
 import {joinDetails} from '../../utils/formatText';
 import type {ButtonProps} from '../Button';
 import {Stepper} from '../forms/Stepper';
 import {Notice} from '../Notice';
+import {CapacityNotices} from './CapacityNotices';
 import {FirstCheckIn, GuestSummary, useGuestHeading} from './GuestSummary';
 import {
   describeCapacityWarnings,
@@ -34,10 +35,7 @@ export function AdmissionResult({guest}: {guest: Guest}) {
   const admittedCount = Math.min(selectedCount, remainingCount);
   const isPartlyArrived = guest.arrived_count > 0;
   const needsConfirmation = needsOverCapacityConfirmation(view, guest.list_id);
-  const warnings = describeCapacityWarnings(view, {
-    listId: guest.list_id,
-    admittedCount,
-  });
+  const admission = {listId: guest.list_id, admittedCount};
 
   if (isConfirming && !needsConfirmation) {
     setIsConfirming(false);
@@ -46,7 +44,7 @@ export function AdmissionResult({guest}: {guest: Guest}) {
     return (
       <OverCapacityConfirmation
         guest={guest}
-        warnings={warnings}
+        admission={admission}
         onConfirm={() =>
           onCheckIn({admittedCount, isOverCapacityConfirmed: true})
         }
@@ -67,7 +65,7 @@ export function AdmissionResult({guest}: {guest: Guest}) {
       announcement={joinDetails(
         describeGuest(view.details, guest),
         guest.rsvp === 'no' && RSVP_WARNING,
-        ...warnings,
+        ...describeCapacityWarnings(view, admission),
       )}
       footer={
         guest.plus_ones > 0 && (
@@ -88,7 +86,7 @@ export function AdmissionResult({guest}: {guest: Guest}) {
           : [{label: 'Cancel', onPress: onClose}, checkInAction]
       }>
       <GuestSummary guest={guest}>
-        <CapacityNotices warnings={warnings} />
+        <CapacityNotices view={view} admission={admission} />
         {guest.rsvp === 'no' && (
           <Notice tone="warning" icon={CalendarX} message={RSVP_WARNING} />
         )}
@@ -100,14 +98,14 @@ export function AdmissionResult({guest}: {guest: Guest}) {
 
 function OverCapacityConfirmation({
   guest,
-  warnings,
+  admission,
   onConfirm,
 }: {
   guest: Guest;
-  warnings: string[];
+  admission: Admission;
   onConfirm(): void;
 }) {
-  const {onClose} = usePopup();
+  const {view, onClose} = usePopup();
   const actions: ButtonProps[] = [
     {label: 'Check in anyway', variant: 'danger', onPress: onConfirm},
     {label: 'Cancel', onPress: onClose},
@@ -119,19 +117,13 @@ function OverCapacityConfirmation({
       tone="error"
       icon={TriangleAlert}
       title="Over capacity"
-      announcement={joinDetails(...warnings)}
+      announcement={joinDetails(...describeCapacityWarnings(view, admission))}
       followsTap
       actionDirection="column"
       actions={guest.arrived_count > 0 ? actions.reverse() : actions}>
       <GuestSummary guest={guest}>
-        <CapacityNotices warnings={warnings} />
+        <CapacityNotices view={view} admission={admission} />
       </GuestSummary>
     </ResultLayout>
   );
-}
-
-function CapacityNotices({warnings}: {warnings: string[]}) {
-  return warnings.map(message => (
-    <Notice key={message} tone="error" icon={Users} message={message} />
-  ));
 }

@@ -18,9 +18,12 @@ import {describeCheckIn} from './messages';
 import {usePopup} from './popupContext';
 import type {ResultHeading} from './ResultLayout';
 
-const MAX_HEADLINE_NAME_LENGTH = 36;
+const MAX_HEADLINE_NAME_LENGTH = 24;
 
-/** The name, tier, list and note. `children` are warnings, shown before the note. */
+/**
+ * The name, tier, list and note. `children` are warnings. They precede a long
+ * name, which would push them out of view on a small screen.
+ */
 export function GuestSummary({
   guest,
   children,
@@ -29,6 +32,7 @@ export function GuestSummary({
   const isLongName = guest.name.length > MAX_HEADLINE_NAME_LENGTH;
   return (
     <>
+      {isLongName && children}
       <Column gap={8}>
         <GuestName
           guest={guest}
@@ -42,7 +46,7 @@ export function GuestSummary({
           </AppText>
         </Row>
       </Column>
-      {children}
+      {!isLongName && children}
       {guest.note !== '' && (
         <Notice tone="neutral" icon={StickyNote} message={guest.note} />
       )}

@@ -14,10 +14,11 @@ import type {ButtonProps} from '../Button';
 import {Row} from '../Flex';
 import {Icon} from '../Icon';
 import {usePopup} from './popupContext';
+import type {ResultTone} from './popupContext';
 
 export interface ResultHeading {
   /** The colour of the heading, and the vibration. */
-  tone: 'success' | 'warning' | 'error';
+  tone: ResultTone;
   icon: LucideIcon;
   title: string;
 }
@@ -47,7 +48,7 @@ export function ResultLayout({
   children,
 }: PropsWithChildren<ResultLayoutProps>) {
   const {haptics} = useServices();
-  const {needsTapGuard} = usePopup();
+  const {needsTapGuard, onToneChange} = usePopup();
   const isLocked = useIsTapGuardActive() && (needsTapGuard || followsTap);
   const paddingBottom = useBottomPadding();
 
@@ -58,6 +59,10 @@ export function ResultLayout({
     );
   });
   useEffect(() => playFeedback(), []);
+  useEffect(() => {
+    onToneChange?.(tone);
+    return () => onToneChange?.(null);
+  }, [onToneChange, tone]);
 
   // A result has the same bright colour in both themes, to read at arm's length.
   return (

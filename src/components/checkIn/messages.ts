@@ -48,6 +48,16 @@ export function describeCapacityWarnings(
   view: EventView,
   admission: Admission,
 ) {
+  return getCapacityWarnings(view, admission).map(warning =>
+    describeCapacityWarning(view, admission, warning),
+  );
+}
+
+export function describeCapacityWarning(
+  view: EventView,
+  admission: Admission,
+  warning: CapacityWarning,
+) {
   const {details, counts} = view;
   const resultingCount = counts.arrivedCount + admission.admittedCount;
   const outcome = `Letting them in makes it ${formatCount(resultingCount)} of ${formatCount(details.event.capacity)}.`;
@@ -56,7 +66,7 @@ export function describeCapacityWarnings(
     party_exceeds_capacity: `There’s only room for ${getRemainingEventCapacity(view)} more. ${outcome}`,
     list_full: `${findList(details, admission.listId)?.name} is full.`,
   };
-  return getCapacityWarnings(view, admission).map(warning => messages[warning]);
+  return messages[warning];
 }
 
 export function describeMember(details: EventDetails, userId: string | null) {

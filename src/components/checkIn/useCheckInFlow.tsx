@@ -4,10 +4,11 @@ import {hasPermission} from '../../domain/permissions';
 import type {Guest} from '../../types/entities';
 import type {EventView} from '../../types/eventView';
 import {CheckInPopup} from './CheckInPopup';
+import type {PopupContext} from './popupContext';
 import {TapGuardOverlay} from './TapGuardOverlay';
 import {useCheckInState} from './useCheckInState';
 
-interface CheckInFlowOptions {
+interface CheckInFlowOptions extends Pick<PopupContext, 'onToneChange'> {
   /** Over the camera, the pop-up has no backdrop and offers "Scan next". */
   isOverCamera?: boolean;
   /** Called after a check-in from the pop-up. */
@@ -22,7 +23,7 @@ export type CheckInFlow = ReturnType<typeof useCheckInFlow>;
  */
 export function useCheckInFlow(
   view: EventView,
-  {isOverCamera = false, onCheckIn}: CheckInFlowOptions = {},
+  {isOverCamera = false, onCheckIn, onToneChange}: CheckInFlowOptions = {},
 ) {
   const navigation = useNavigation();
   const {popupVersion, confirmCheckIn, ...state} = useCheckInState(
@@ -55,6 +56,7 @@ export function useCheckInFlow(
       isOverCamera={isOverCamera}
       onCheckIn={confirmCheckIn}
       onClose={closePopup}
+      onToneChange={onToneChange}
     />
   ) : (
     popupVersion > 0 && <TapGuardOverlay />

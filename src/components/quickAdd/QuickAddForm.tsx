@@ -1,10 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Users from 'lucide-react-native/icons/users';
 import {getHeadcount} from '../../domain/arrival';
 import {hasPermission} from '../../domain/permissions';
 import {Badge} from '../Badge';
 import {Button} from '../Button';
-import {describeCapacityWarnings} from '../checkIn/messages';
+import {CapacityNotices} from '../checkIn/CapacityNotices';
 import {Row} from '../Flex';
 import {ListField} from '../forms/ListField';
 import {TextField} from '../forms/TextField';
@@ -44,12 +43,10 @@ export function QuickAddForm({
       )}
       <FreeLimitNotice view={view} />
       {canCheckIn ? (
-        describeCapacityWarnings(view, {
-          listId: selection.listId,
-          admittedCount: headcount,
-        }).map(message => (
-          <Notice key={message} tone="warning" icon={Users} message={message} />
-        ))
+        <CapacityNotices
+          view={view}
+          admission={{listId: selection.listId, admittedCount: headcount}}
+        />
       ) : (
         <ListFullNotice view={view} listId={selection.listId} />
       )}

@@ -34,7 +34,7 @@ export function CameraScanner({
   onSearch,
 }: CameraScannerProps) {
   const {camera, keepAwake} = useServices();
-  const {result, popup, handleCodeScanned} = useScanFlow(view);
+  const {result, resultTone, popup, handleCodeScanned} = useScanFlow(view);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const isFocused = useIsFocused();
@@ -59,7 +59,7 @@ export function CameraScanner({
       )}
       <ScannerHeader view={view} />
       <Column flex={1} style={styles.content}>
-        <Viewfinder resultKind={result?.kind} />
+        <Viewfinder resultTone={resultTone} />
         <SyncBadge view={view} />
       </Column>
       {!result && (

@@ -1,26 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {AppText} from '../../components/AppText';
+import type {ResultTone} from '../../components/checkIn/popupContext';
 import {Column} from '../../components/Flex';
-import type {ColorName} from '../../constants/colors';
 import {RADII, SPACING} from '../../constants/layout';
 import {useAppTheme} from '../../constants/theme';
-import type {ScanResult} from '../../domain/checkIn';
 
 const CORNER_BRACKETS =
   'M3 57V33A30 30 0 0 1 33 3h24M183 3h24a30 30 0 0 1 30 30v24M237 183v24a30 30 0 0 1-30 30h-24M57 237H33a30 30 0 0 1-30-30v-24';
 
-const RESULT_COLORS: Record<ScanResult['kind'], ColorName> = {
-  valid: 'success',
-  partly_arrived: 'warning',
-  duplicate: 'warning',
-  download_incomplete: 'warning',
-  removed: 'error',
-  unknown: 'error',
-};
-
 /** Corner brackets in the colour of the result, and a hint while there is none. */
-export function Viewfinder({resultKind}: {resultKind?: ScanResult['kind']}) {
+export function Viewfinder({resultTone}: {resultTone: ResultTone | null}) {
   const {colors} = useAppTheme();
   return (
     <Column gap={SPACING.gutter} style={styles.container}>
@@ -29,13 +19,13 @@ export function Viewfinder({resultKind}: {resultKind?: ScanResult['kind']}) {
           <Path
             d={CORNER_BRACKETS}
             fill="none"
-            stroke={colors[resultKind ? RESULT_COLORS[resultKind] : 'primary']}
+            stroke={colors[resultTone ?? 'primary']}
             strokeWidth={6}
             strokeLinecap="round"
           />
         </Svg>
       </View>
-      {!resultKind && (
+      {!resultTone && (
         <View style={[styles.hint, {backgroundColor: colors.coverControl}]}>
           <AppText variant="bodyBold" color="onCover" isCentered>
             Point at an invitation code
