@@ -46,7 +46,8 @@ test('a guest added offline gets an invite code once synced', async ({
   await phone.tapButton('Save');
   await phone.tapButton(/^Sam Lee/);
   await expect(phone.getText(/once this guest has synced/)).toBeVisible();
-  await expect(phone.getButton('Share invitation')).toBeDisabled();
+  await phone.tapButton('Share invitation');
+  await expect(phone.getText('No invite code yet')).toBeVisible();
 
   await phone.setOffline(false);
 

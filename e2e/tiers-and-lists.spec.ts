@@ -13,8 +13,10 @@ test('a new tier is saved with its colour, icon and switches', async ({
   await phone.getField('Name').fill('Press');
   await phone.selectOption('Teal');
   await phone.selectOption('camera');
-  await phone.getField('Notify on arrival').check();
-  await phone.getField('Pays the ticket price').uncheck();
+  await phone.page.getByRole('switch', {name: 'Notify on arrival'}).check();
+  await phone.page
+    .getByRole('switch', {name: 'Pays the ticket price'})
+    .uncheck();
   await phone.tapButton('Add tier');
 
   await expect(phone.getButton(/^Press/)).toBeVisible();

@@ -4,12 +4,15 @@ import {READABLE_WIDTH, SPACING} from '../constants/layout';
 import {useAppTheme} from '../constants/theme';
 import {useBottomOverlay} from '../hooks/useBottomOverlay';
 import {useBottomPadding} from '../hooks/useBottomPadding';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
+import {OmitButtonIconsContext} from './Button';
 
 /** A screen's main actions, within reach of the thumb. Give each button a `flex`. */
 export function BottomBar({children}: PropsWithChildren) {
   const {colors} = useAppTheme();
   const paddingBottom = useBottomPadding();
   const handleLayout = useBottomOverlay();
+  const [isNarrow, handleButtonsLayout] = useIsNarrowLayout();
   return (
     <View
       onLayout={handleLayout}
@@ -21,7 +24,11 @@ export function BottomBar({children}: PropsWithChildren) {
           borderColor: colors.outline,
         },
       ]}>
-      <View style={styles.buttons}>{children}</View>
+      <View onLayout={handleButtonsLayout} style={styles.buttons}>
+        <OmitButtonIconsContext value={isNarrow}>
+          {children}
+        </OmitButtonIconsContext>
+      </View>
     </View>
   );
 }

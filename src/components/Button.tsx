@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {TONES} from '../constants/colors';
@@ -23,6 +24,9 @@ const LABEL_VARIANTS = {
   compact: 'smallBold',
   stacked: 'captionBold',
 } as const;
+
+/** True where `regular` buttons omit their icons, so that labels stay on one line. */
+export const OmitButtonIconsContext = createContext(false);
 
 export interface ButtonProps extends Omit<
   TouchableProps,
@@ -55,7 +59,13 @@ export function Button({
   ...touchableProps
 }: ButtonProps) {
   const {colors} = useAppTheme();
-  const {foreground, background} = VARIANTS[variant];
+  const isIconOmitted =
+    useContext(OmitButtonIconsContext) && layout === 'regular';
+  // The label of a disabled main action can give the reason, so it keeps its contrast.
+  const isNeutral = isDisabled && variant === 'primary';
+  const {foreground, background} = isNeutral
+    ? TONES.neutral
+    : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -66,13 +76,14 @@ export function Button({
         styles.button,
         styles[layout],
         {backgroundColor: colors[background], flexGrow: flex, flexShrink: flex},
-        isDisabled && DISABLED_STYLE,
+        isDisabled && !isNeutral && DISABLED_STYLE,
         style,
       ]}>
       {isBusy ? (
         <ActivityIndicator size={SIZES.icon} color={colors[foreground]} />
       ) : (
-        icon && (
+        icon &&
+        !isIconOmitted && (
           <Icon
             icon={icon}
             color={foreground}

@@ -21,6 +21,7 @@ export interface ConfirmationOptions {
 }
 
 interface ConfirmationRequest extends ConfirmationOptions {
+  /** The caller's theme, which is always dark on the scanner. */
   theme: AppTheme;
   onAnswer(isConfirmed: boolean): void;
 }
@@ -43,6 +44,7 @@ export function useConfirmation() {
 }
 
 export function ConfirmationProvider({children}: PropsWithChildren) {
+  const appTheme = useAppTheme();
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
 
   function answerRequest(isConfirmed: boolean) {
@@ -55,7 +57,7 @@ export function ConfirmationProvider({children}: PropsWithChildren) {
       <Portal.Host>
         {children}
         {request && (
-          <Portal theme={request.theme}>
+          <Portal theme={request.theme.dark ? request.theme : appTheme}>
             <ConfirmationDialog {...request} onAnswer={answerRequest} />
           </Portal>
         )}
@@ -78,6 +80,7 @@ function ConfirmationDialog({
       visible
       dismissable={!isTapGuardActive}
       onDismiss={() => onAnswer(false)}
+      style={styles.modal}
       contentContainerStyle={styles.container}>
       <Card role="alertdialog" aria-label={title} style={styles.dialog}>
         <AppText variant="title" role="heading">
@@ -105,11 +108,13 @@ function ConfirmationDialog({
 }
 
 const styles = StyleSheet.create({
+  modal: {paddingHorizontal: SPACING.gutter},
+  // Paper draws a shadow around the container, so it has the dialog's shape.
   container: {
     width: '100%',
     maxWidth: 400,
     alignSelf: 'center',
-    paddingHorizontal: SPACING.gutter,
+    borderRadius: RADII.sheet,
   },
   dialog: {padding: 24, gap: 10, borderRadius: RADII.sheet},
   message: {marginBottom: 10},

@@ -4,6 +4,9 @@ import {findList} from '../domain/eventDetails';
 import type {EventView} from '../types/eventView';
 import {Notice} from './Notice';
 
+/** Repeating a longer name would push the field off a small screen. */
+const MAX_REPEATED_NAME_LENGTH = 32;
+
 /** Appears when a listed guest has the name that is being typed. */
 export function SameNameNotice({
   view: {guests, details},
@@ -22,13 +25,15 @@ export function SameNameNotice({
   if (!guest || deferredName !== name) {
     return null;
   }
+  const subject =
+    guest.name.length > MAX_REPEATED_NAME_LENGTH ? 'This name' : guest.name;
   const listName = findList(details, guest.list_id)?.name ?? 'a list';
   const arrivalSuffix = guest.arrived_count > 0 ? ', and checked in' : '';
   return (
     <Notice
       tone="warning"
       icon={UserCheck}
-      message={`${guest.name} is already on ${listName}${arrivalSuffix}`}
+      message={`${subject} is already on ${listName}${arrivalSuffix}`}
     />
   );
 }

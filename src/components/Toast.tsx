@@ -31,6 +31,10 @@ export function showToast(content: ToastOptions) {
   );
 }
 
+export function hideToast() {
+  ToastMessage.hide();
+}
+
 /** `title` says what failed, such as "Couldn’t delete the tier". */
 export function showFailureToast(title: string, error: unknown) {
   showToast({tone: 'error', title, detail: getFailureMessage(error)});
@@ -80,7 +84,7 @@ function ActionToast({action, ...content}: ToastOptions) {
           variant="tonal"
           layout="compact"
           onPress={() => {
-            ToastMessage.hide();
+            hideToast();
             action.onPress();
           }}
         />

@@ -1,7 +1,9 @@
+import {StyleSheet, View} from 'react-native';
 import {Switch} from 'react-native-paper';
 import {useAppTheme} from '../../constants/theme';
 import {ListRow} from '../ListRow';
 import type {ListRowProps} from '../ListRow';
+import {Touchable} from '../Touchable';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -12,6 +14,7 @@ interface SwitchRowProps extends Pick<
   onChange(value: boolean): void;
 }
 
+/** The whole row is the control, because a native switch is under 44 dp high. */
 export function SwitchRow({
   value,
   isDisabled,
@@ -20,17 +23,29 @@ export function SwitchRow({
 }: SwitchRowProps) {
   const {colors} = useAppTheme();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          accessibilityLabel={rowProps.title}
-          color={colors.primary}
-          value={value}
-          disabled={isDisabled}
-          onValueChange={onChange}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={value}
+      accessibilityHint={rowProps.detail}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}>
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View aria-hidden style={styles.indicator}>
+            <Switch
+              color={colors.primary}
+              value={value}
+              disabled={isDisabled}
+            />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: {pointerEvents: 'none'},
+});

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {hasPermission} from '../../domain/permissions';
 import type {EventView} from '../../types/eventView';
 import {useConfirmation} from '../Confirmation';
-import {Notice} from '../Notice';
+import {NoListNotice} from '../NoListNotice';
 import {Sheet} from '../sheets/Sheet';
 import {QuickAddForm} from './QuickAddForm';
 import {useQuickAddSelection} from './useQuickAddSelection';
@@ -75,10 +75,7 @@ export function QuickAddSheet({
           }
         />
       ) : (
-        <Notice
-          tone="neutral"
-          message="You have no list to add guests to. Ask the event’s owner for one."
-        />
+        <NoListNotice />
       )}
     </Sheet>
   );

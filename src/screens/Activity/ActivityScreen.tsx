@@ -42,14 +42,15 @@ export function ActivityScreen({route}: ScreenProps<'Activity'>) {
 function Activity({view}: {view: EventView}) {
   const {filter, counts, entries, selectFilter, loadNextPage} =
     useActivity(view);
+  const filters = FILTERS.filter(option => counts[option] > 0);
   return (
     <ScreenFrame>
       <ScreenHeader title="Activity" />
       <View style={styles.controls}>
         <SyncBanner view={view} />
-        {counts.all > 0 && (
+        {filters.length > 1 && (
           <ChipRow>
-            {FILTERS.filter(option => counts[option] > 0).map(option => (
+            {filters.map(option => (
               <Chip
                 key={option}
                 label={joinDetails(

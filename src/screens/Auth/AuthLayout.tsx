@@ -10,6 +10,7 @@ import {ScreenFrame, ScrollContent} from '../../components/Screen';
 import {useHeaderStyle} from '../../components/ScreenHeader';
 import {RADII} from '../../constants/layout';
 import {useAppTheme} from '../../constants/theme';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 
 interface AuthLayoutProps {
@@ -51,13 +52,14 @@ export function AuthLayout({
   );
 }
 
-/** Shrinks while the keyboard is open, so that the form stays in view. */
+/** Shrinks on a small screen or with the keyboard open, so that the form stays in view. */
 function BrandHeader({hasBackButton}: Pick<AuthLayoutProps, 'hasBackButton'>) {
   const {colors} = useAppTheme();
   const headerStyle = useHeaderStyle();
-  const isCompact = useKeyboardHeight() > 0 || hasBackButton;
+  const [isNarrow, handleLayout] = useIsNarrowLayout();
+  const isCompact = useKeyboardHeight() > 0 || isNarrow || hasBackButton;
   return (
-    <Cover>
+    <Cover onLayout={handleLayout}>
       {isCompact ? (
         <Row style={[headerStyle, styles.compactBrand]}>
           {hasBackButton && <BackButton variant="cover" />}

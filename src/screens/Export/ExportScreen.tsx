@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -14,13 +13,11 @@ import {Card, RowGroup} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {EventGate} from '../../components/EventGate';
 import {Column, Row} from '../../components/Flex';
-import {Icon} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
-import {Touchable} from '../../components/Touchable';
+import {OptionRow} from '../../components/sheets/OptionSheet';
 import {getFailureMessage} from '../../constants/failureMessages';
 import type {ScreenProps} from '../../navigation/routes';
 import {useShareExport} from '../../queries/spreadsheets';
@@ -33,13 +30,13 @@ const TITLE = 'Export guests';
 const FORMAT_OPTIONS = [
   {
     value: 'xlsx',
-    title: 'Excel',
+    label: 'Excel',
     detail: 'For Excel, Numbers and Sheets',
     icon: FileSpreadsheet,
   },
   {
     value: 'csv',
-    title: 'CSV',
+    label: 'CSV',
     detail: 'For mailing and ticket tools',
     icon: FileText,
   },
@@ -94,30 +91,21 @@ function ExportForm({view}: {view: EventView}) {
       <ExportSummary view={view} />
       <SectionHeader title="Format" />
       <RowGroup>
-        {FORMAT_OPTIONS.map(({value, title, detail, icon}) => (
-          <Touchable
-            key={value}
-            role="radio"
-            aria-checked={value === format}
-            onPress={() => setFormat(value)}>
-            <ListRow
-              title={title}
-              detail={detail}
-              leading={
+        {FORMAT_OPTIONS.map(({icon, ...option}) => (
+          <OptionRow
+            key={option.value}
+            option={{
+              ...option,
+              leading: (
                 <IconAvatar
                   icon={icon}
-                  tone={value === format ? 'primary' : 'neutral'}
+                  tone={option.value === format ? 'primary' : 'neutral'}
                 />
-              }
-              trailing={
-                value === format ? (
-                  <Icon icon={CircleCheck} color="primaryText" />
-                ) : (
-                  <Icon icon={Circle} color="textSecondary" />
-                )
-              }
-            />
-          </Touchable>
+              ),
+            }}
+            isSelected={option.value === format}
+            onPress={() => setFormat(option.value)}
+          />
         ))}
       </RowGroup>
       <AppText variant="small" color="textSecondary">

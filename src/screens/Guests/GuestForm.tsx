@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Trash from 'lucide-react-native/icons/trash';
+import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmailField} from '../../components/forms/EmailField';
@@ -17,6 +18,7 @@ import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {SameNameNotice} from '../../components/SameNameNotice';
 import {Screen} from '../../components/Screen';
+import {hideToast} from '../../components/Toast';
 import {RSVP_LABELS} from '../../constants/labels';
 import {MAX_PLUS_ONES} from '../../domain/guestSchema';
 import {formatQuantity} from '../../utils/formatNumber';
@@ -30,6 +32,8 @@ export function GuestForm(options: GuestFormOptions) {
   const {view, guest} = options;
   const navigation = useNavigation();
   const {form, arrivalDelta, isLocked, deleteGuest} = useGuestForm(options);
+  // The toast for the previous guest would cover the name field.
+  useEffect(hideToast, []);
 
   const footer = (
     <>
@@ -39,7 +43,6 @@ export function GuestForm(options: GuestFormOptions) {
           icon={QrCode}
           variant="secondary"
           flex={1}
-          isDisabled={guest.qr_code === null}
           onPress={() =>
             navigation.navigate('Invitation', {
               eventId: view.details.event.id,

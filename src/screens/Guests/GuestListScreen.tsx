@@ -1,21 +1,19 @@
-import {useNavigation} from '@react-navigation/native';
-import ListX from 'lucide-react-native/icons/list-x';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
 import {EventGate} from '../../components/EventGate';
-import {Screen} from '../../components/Screen';
+import {MissingList} from '../../components/MissingList';
 import {findList} from '../../domain/eventDetails';
 import type {ScreenProps} from '../../navigation/routes';
 import {GuestListContent} from './GuestListContent';
 
+const TITLE = 'Guest list';
+
 export function GuestListScreen({route}: ScreenProps<'GuestList'>) {
   const {eventId, listId, tierId, rsvp} = route.params;
   return (
-    <EventGate eventId={eventId} title="Guest list">
+    <EventGate eventId={eventId} title={TITLE}>
       {view => {
         const list = listId ? findList(view.details, listId) : undefined;
         return listId && !list ? (
-          <MissingList />
+          <MissingList title={TITLE} />
         ) : (
           <GuestListContent
             // An alert can navigate to this route again with other params.
@@ -27,19 +25,5 @@ export function GuestListScreen({route}: ScreenProps<'GuestList'>) {
         );
       }}
     </EventGate>
-  );
-}
-
-function MissingList() {
-  const navigation = useNavigation();
-  return (
-    <Screen title="Guest list">
-      <EmptyState
-        icon={ListX}
-        title="This list is no longer here"
-        message="It was deleted, or it’s no longer one of yours.">
-        <Button label="Go back" onPress={navigation.goBack} />
-      </EmptyState>
-    </Screen>
   );
 }

@@ -19,7 +19,7 @@ export function ListSummary({
 
   return (
     <Card style={styles.card}>
-      <Row isSpread gap={0} style={styles.counts}>
+      <Row isSpread gap={8} style={styles.counts}>
         <AppText variant="title" isTabular>
           {formatCount(listedCount)}
           {capacity !== null && `/${formatCount(capacity)}`}
@@ -50,5 +50,5 @@ export function ListSummary({
 
 const styles = StyleSheet.create({
   card: {gap: 8},
-  counts: {flexWrap: 'wrap'},
+  counts: {flexWrap: 'wrap', rowGap: 0},
 });

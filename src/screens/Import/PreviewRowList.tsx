@@ -73,7 +73,7 @@ export function PreviewRowList({
           {filters.map(name => (
             <Chip
               key={name}
-              label={`${FILTER_LABELS[name]} ${formatCount(rowsByFilter[name].length)}`}
+              label={`${FILTER_LABELS[name]} · ${formatCount(rowsByFilter[name].length)}`}
               isSelected={name === filter}
               onPress={() => setSelectedFilter(name)}
             />

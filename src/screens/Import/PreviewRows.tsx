@@ -1,15 +1,14 @@
-import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Avatar, IconAvatar} from '../../components/Avatar';
 import {TierBadge} from '../../components/Badge';
+import {CheckboxMark} from '../../components/CheckboxMark';
 import {Column, Row} from '../../components/Flex';
 import {GuestName} from '../../components/GuestName';
-import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {RSVP_LABELS} from '../../constants/labels';
-import {RADII, SIZES} from '../../constants/layout';
+import {SIZES} from '../../constants/layout';
 import {useAppTheme} from '../../constants/theme';
 import {getTierColors} from '../../constants/tierStyle';
 import {findList, getTier} from '../../domain/eventDetails';
@@ -58,9 +57,6 @@ export function GuestPreviewRow({row, details, preview}: GuestPreviewRowProps) {
     note,
   } = buildNewGuest(row, preview.choices);
   const tier = getTier(details, tier_id);
-  const checkboxColors = isSelected
-    ? {backgroundColor: theme.colors.primary, borderColor: theme.colors.primary}
-    : {borderColor: theme.colors.textSecondary};
   return (
     <Touchable
       role="checkbox"
@@ -101,9 +97,7 @@ export function GuestPreviewRow({row, details, preview}: GuestPreviewRowProps) {
             </AppText>
           )}
         </Column>
-        <View style={[styles.checkbox, checkboxColors]}>
-          {isSelected && <Icon icon={Check} color="onPrimary" size={16} />}
-        </View>
+        <CheckboxMark isChecked={isSelected} />
       </Row>
     </Touchable>
   );
@@ -118,12 +112,4 @@ function describeOriginal(original: Original, details: EventDetails) {
 const styles = StyleSheet.create({
   row: {minHeight: SIZES.row, paddingVertical: 10},
   details: {flexWrap: 'wrap', rowGap: 2},
-  checkbox: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderRadius: RADII.badge,
-  },
 });

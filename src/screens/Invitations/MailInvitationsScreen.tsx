@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ListX from 'lucide-react-native/icons/list-x';
 import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
 import {useMemo} from 'react';
@@ -8,6 +7,7 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {EventGate} from '../../components/EventGate';
 import {Column} from '../../components/Flex';
+import {MissingList} from '../../components/MissingList';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen, ScreenFrame} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -31,18 +31,6 @@ import {MailingSummary} from './MailingSummary';
 import {RecipientRow} from './RecipientRow';
 
 const TITLE = 'Email invitations';
-
-const DELETED_LIST_STATE = {
-  icon: ListX,
-  title: 'This list is gone',
-  message: 'It was deleted, or is no longer one of yours.',
-};
-const NO_ADDRESS_STATE = {
-  icon: Mail,
-  title: 'No email addresses yet',
-  message:
-    'Add an address to guests on this list, or share each invitation from the guest’s own screen.',
-};
 
 export function MailInvitationsScreen({route}: ScreenProps<'MailInvitations'>) {
   const {eventId, listId} = route.params;
@@ -91,10 +79,16 @@ function Mailing({
   );
   const mailableCount = countMailableGuests(groups);
 
-  if (!list || groups.no_address.length === listGuests.length) {
+  if (!list) {
+    return <MissingList title={TITLE} />;
+  }
+  if (groups.no_address.length === listGuests.length) {
     return (
       <Screen title={TITLE}>
-        <EmptyState {...(list ? NO_ADDRESS_STATE : DELETED_LIST_STATE)}>
+        <EmptyState
+          icon={Mail}
+          title="No email addresses yet"
+          message="Add an address to guests on this list, or share each invitation from the guest’s own screen.">
           <Button label="Go back" onPress={navigation.goBack} />
         </EmptyState>
       </Screen>

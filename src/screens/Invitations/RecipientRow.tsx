@@ -40,6 +40,7 @@ export function RecipientRow({
       <ListRow
         title={guest.name}
         detail={guest.contact ?? undefined}
+        maxDetailLineCount={1}
         leading={<Avatar name={guest.name} colors={tierColors} />}
         trailing={
           <>

@@ -3,10 +3,9 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import {IconAvatar} from '../../components/Avatar';
 import {RowGroup} from '../../components/Card';
+import {CheckboxMark} from '../../components/CheckboxMark';
 import {Field} from '../../components/forms/Field';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
@@ -101,13 +100,7 @@ function AssignedListsField({
               }>
               <ListRow
                 title={name}
-                leading={
-                  <Icon
-                    icon={isAssigned ? SquareCheck : Square}
-                    color={isAssigned ? 'primaryText' : 'textSecondary'}
-                    size={24}
-                  />
-                }
+                leading={<CheckboxMark isChecked={isAssigned} />}
               />
             </Touchable>
           );
