@@ -3,13 +3,15 @@ import {
   AccessibilityInfo,
   BackHandler,
   Keyboard,
+  Text,
   TextInput,
 } from 'react-native';
-import type {TextInputProps} from 'react-native';
+import type {TextInputProps, TextProps} from 'react-native';
 import {previewDevice} from './device';
 
 /** Fills gaps in react-native-web, so that the app needs no code for the browser. */
 export function patchReactNativeWeb() {
+  patchText();
   patchTextInput();
   patchBackHandler();
   Keyboard.metrics = () => undefined;
@@ -17,6 +19,21 @@ export function patchReactNativeWeb() {
     previewDevice.setState(({announcements}) => ({
       announcements: [...announcements, announcement],
     }));
+}
+
+/** Marks text that has `allowFontScaling={false}`, so that screenshots can exempt it. */
+function patchText() {
+  const component = Text as unknown as {
+    render(props: TextProps & {dataSet?: object}, ref: unknown): ReactNode;
+  };
+  const {render} = component;
+  component.render = (props, ref) =>
+    render(
+      props.allowFontScaling === false
+        ? {...props, dataSet: {fixedFontSize: true}}
+        : props,
+      ref,
+    );
 }
 
 function patchTextInput() {

@@ -4,8 +4,9 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const LAYOUT_DELAY_MS = 350;
 const NARROW_VIEWPORT = {width: 320, height: 640};
 /** Approximates the system's 130% text size. react-native-web marks text with `dir`. */
-const LARGE_TEXT_STYLE =
-  '#root div[dir=auto] {zoom: 1.3} #root :is(input, textarea) {font-size: 21px !important}';
+const LARGE_TEXT_STYLE = `
+  :is(div, h1)[dir=auto]:not([data-fixed-font-size]) {zoom: 1.3}
+  input, textarea {font-size: 21px !important}`;
 
 /** Saves the screen in the light and dark themes, and at 320 dp with large text. */
 export async function captureScreen({page}: {page: Page}, name: string) {

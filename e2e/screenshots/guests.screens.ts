@@ -51,6 +51,8 @@ test('empty list and new guest', async ({openPhone}) => {
   await phone.tapButton(/^Amara Okafor/);
   await expect(phone.getText('Guest added')).not.toBeInViewport();
   await captureScreen(phone, 'guest-form/not-synced');
+  await phone.tapButton('Share invitation');
+  await captureScreen(phone, 'invitation/not-synced');
 });
 
 test('guest form for each role', async ({openPhone}) => {
