@@ -34,8 +34,9 @@ func NewApp(dependencies *platform.Dependencies, hub *realtime.Hub, serverMetric
 		ErrorHandler: renderError,
 		JSONDecoder:  decodeJSON,
 		// Otherwise strings from the context change after the handler returns.
-		Immutable:                    true,
-		BodyLimit:                    defaultBodyLimit,
+		Immutable: true,
+		// Otherwise fasthttp buffers the whole body before any middleware can refuse it.
+		StreamRequestBody:            true,
 		ReadBufferSize:               maxHeaderBytes,
 		DisablePreParseMultipartForm: true,
 		DisableStartupMessage:        true,
@@ -43,7 +44,6 @@ func NewApp(dependencies *platform.Dependencies, hub *realtime.Hub, serverMetric
 		WriteTimeout:                 2 * time.Minute,
 		IdleTimeout:                  2 * time.Minute,
 	})
-	app.Server().HeaderReceived = newBodyLimitHook(dependencies.Tokens)
 	app.Server().CloseOnShutdown = true
 
 	app.Use(newTelemetryMiddleware(serverMetrics), recover.New(recover.Config{EnableStackTrace: true, StackTraceHandler: logPanicStack}))
@@ -51,13 +51,13 @@ func NewApp(dependencies *platform.Dependencies, hub *realtime.Hub, serverMetric
 		options.ConfigureApp(app)
 	}
 	userLimiter := ratelimit.NewUserLimiter(dependencies.Config.UserRequestsPerMinute)
-	app.Use(setRequestDeadline, newAuthenticationMiddleware(dependencies.Tokens, userLimiter), checkBodyFormat)
+	app.Use(newAuthenticationMiddleware(dependencies.Tokens, userLimiter), newUploadMiddleware(), readBody, checkBodyFormat)
 	app.Use("/auth", newClientMiddleware(dependencies.Config.TrustedProxies))
 	app.Get("/socket", websocket.New(hub.ServeSocket))
 	app.Use(compress.New(compress.Config{Level: compress.LevelBestSpeed}))
 	registerInvitationMiddleware(app)
 
 	routeHandlers := newHandlers(dependencies, options)
-	openapi.RegisterHandlers(app, openapi.NewStrictHandler(routeHandlers, []openapi.StrictMiddlewareFunc{validateRequest}))
+	openapi.RegisterHandlers(app, openapi.NewStrictHandler(routeHandlers, []openapi.StrictMiddlewareFunc{validateRequest, setRequestDeadline}))
 	return app
 }

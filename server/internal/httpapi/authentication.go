@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"github.com/gofiber/fiber/v2"
-	"github.com/valyala/fasthttp"
 
 	"ropeline/server/internal/access"
 	"ropeline/server/internal/ratelimit"
@@ -30,7 +29,7 @@ func newAuthenticationMiddleware(tokens token.Signer, userLimiter *ratelimit.Use
 		if isPublicPath(c.Path()) {
 			return c.Next()
 		}
-		actor, err := verifyBearerToken(tokens, &c.Request().Header)
+		actor, _, err := tokens.VerifyToken(strings.TrimPrefix(c.Get(fiber.HeaderAuthorization), "Bearer "))
 		if err != nil {
 			return err
 		}
@@ -40,11 +39,6 @@ func newAuthenticationMiddleware(tokens token.Signer, userLimiter *ratelimit.Use
 		c.SetUserContext(context.WithValue(c.UserContext(), actorKey{}, actor))
 		return c.Next()
 	}
-}
-
-func verifyBearerToken(tokens token.Signer, header *fasthttp.RequestHeader) (access.Actor, error) {
-	actor, _, err := tokens.VerifyToken(strings.TrimPrefix(string(header.Peek(fiber.HeaderAuthorization)), "Bearer "))
-	return actor, err
 }
 
 func isPublicPath(path string) bool {

@@ -3,17 +3,15 @@ package httpapi
 import (
 	"encoding/json"
 	"errors"
+	"io"
 	"strings"
-	"time"
 	"unicode/utf8"
 
 	"github.com/gofiber/fiber/v2"
-	"github.com/valyala/fasthttp"
 
 	"ropeline/server/internal/apierror"
 	"ropeline/server/internal/invitation"
 	"ropeline/server/internal/openapi"
-	"ropeline/server/internal/token"
 )
 
 const (
@@ -22,8 +20,6 @@ const (
 	importBodyLimit  = 6 << 20
 	// uploadBodyLimit leaves room for multipart framing.
 	uploadBodyLimit = maxUploadBytes + 1<<20
-
-	largeBodyReadTimeout = 5 * time.Minute
 )
 
 type bodyRule struct {
@@ -32,35 +28,46 @@ type bodyRule struct {
 }
 
 func getBodyRule(path string) bodyRule {
+	isEventPath := strings.HasPrefix(path, "/events/")
 	switch {
 	case strings.HasPrefix(path, invitation.PathPrefix):
 		return bodyRule{fiber.MIMEApplicationForm, defaultBodyLimit}
-	case strings.HasSuffix(path, "/cover"), strings.HasSuffix(path, "/spreadsheets/parse"):
+	case isEventPath && (strings.HasSuffix(path, "/cover") || strings.HasSuffix(path, "/spreadsheets/parse")):
 		return bodyRule{fiber.MIMEMultipartForm, uploadBodyLimit}
-	case strings.HasSuffix(path, "/guest-imports"):
+	case isEventPath && strings.HasSuffix(path, "/guest-imports"):
 		return bodyRule{fiber.MIMEApplicationJSON, importBodyLimit}
 	default:
 		return bodyRule{fiber.MIMEApplicationJSON, defaultBodyLimit}
 	}
 }
 
-// newBodyLimitHook raises the body limit for a valid token on a route that takes large bodies.
-// Middleware cannot do this, because fasthttp buffers the whole body before any of it runs.
-func newBodyLimitHook(tokens token.Signer) func(*fasthttp.RequestHeader) fasthttp.RequestConfig {
-	return func(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
-		path, _, _ := strings.Cut(string(header.RequestURI()), "?")
-		limit := getBodyRule(path).maxByteCount
-		if limit == defaultBodyLimit {
-			return fasthttp.RequestConfig{}
-		}
-		if _, err := verifyBearerToken(tokens, header); err != nil {
-			return fasthttp.RequestConfig{}
-		}
-		return fasthttp.RequestConfig{MaxRequestBodySize: limit, ReadTimeout: largeBodyReadTimeout}
+// readBody buffers the body stream up to the route's limit. fasthttp applies no limit to a stream.
+func readBody(c *fiber.Ctx) error {
+	request := c.Request()
+	if !request.IsBodyStream() {
+		return c.Next()
 	}
+	limit, declaredLength := getBodyRule(c.Path()).maxByteCount, request.Header.ContentLength()
+	if declaredLength > limit {
+		return newBodyLimitError(limit)
+	}
+	content, err := io.ReadAll(io.LimitReader(request.BodyStream(), int64(limit)+1))
+	if len(content) > limit {
+		return newBodyLimitError(limit)
+	}
+	if err != nil || len(content) < declaredLength {
+		// Devices retry a 408. Any other 4xx would reject their queued check-ins.
+		return fiber.NewError(fiber.StatusRequestTimeout, "request body is incomplete")
+	}
+	request.SetBodyRaw(content)
+	return c.Next()
 }
 
-// checkBodyFormat exists because Fiber inflates a compressed body without applying BodyLimit, and
+func newBodyLimitError(limit int) error {
+	return apierror.New(openapi.ErrorCodeRequestTooLarge, "request body exceeds the limit of %d bytes", limit)
+}
+
+// checkBodyFormat exists because Fiber inflates a compressed body without any limit, and
 // decodes XML and forms on JSON routes.
 func checkBodyFormat(c *fiber.Ctx) error {
 	if len(c.Request().Header.PeekAll(fiber.HeaderContentEncoding)) > 0 {

@@ -9,7 +9,6 @@ import (
 	"ropeline/server/internal/event"
 	"ropeline/server/internal/guest"
 	"ropeline/server/internal/invitation"
-	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/plan"
 	"ropeline/server/internal/platform"
 	"ropeline/server/internal/spreadsheet"
@@ -18,8 +17,6 @@ import (
 
 // handlers implements openapi.StrictServerInterface, in one file per resource.
 type handlers struct {
-	openapi.StrictServerInterface
-
 	db           *database.DB
 	accounts     account.Service
 	changes      changefeed.Service

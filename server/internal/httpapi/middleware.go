@@ -10,14 +10,24 @@ import (
 	"ropeline/server/internal/validation"
 )
 
-const requestTimeout = 30 * time.Second
+const (
+	requestTimeout = 30 * time.Second
+	// spreadsheetTimeout covers the wait for a conversion slot, and 100,000 rows on a busy server.
+	spreadsheetTimeout = 2 * time.Minute
+)
 
 // setRequestDeadline exists because Fiber never cancels a request's context.
-func setRequestDeadline(c *fiber.Ctx) error {
-	ctx, cancel := context.WithTimeout(c.UserContext(), requestTimeout)
-	defer cancel()
-	c.SetUserContext(ctx)
-	return c.Next()
+func setRequestDeadline(next openapi.StrictHandlerFunc, operationName string) openapi.StrictHandlerFunc {
+	timeout := requestTimeout
+	if operationName == "ParseSpreadsheet" || operationName == "ExportGuests" {
+		timeout = spreadsheetTimeout
+	}
+	return func(c *fiber.Ctx, request any) (any, error) {
+		ctx, cancel := context.WithTimeout(c.UserContext(), timeout)
+		defer cancel()
+		c.SetUserContext(ctx)
+		return next(c, request)
+	}
 }
 
 // validateRequest checks the decoded parameters and body before the handler runs.

@@ -3,12 +3,35 @@ package httpapi
 import (
 	"io"
 	"mime/multipart"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
 
 	"ropeline/server/internal/apierror"
 	"ropeline/server/internal/openapi"
+	"ropeline/server/internal/ratelimit"
 )
 
-const maxUploadBytes = 20 << 20
+const (
+	maxUploadBytes    = 20 << 20
+	uploadReadTimeout = 5 * time.Minute
+)
+
+// newUploadMiddleware makes a request to a route with a large body limit hold an upload slot.
+func newUploadMiddleware() fiber.Handler {
+	limiter := ratelimit.NewUploadLimiter()
+	return func(c *fiber.Ctx) error {
+		if getBodyRule(c.Path()).maxByteCount == defaultBodyLimit {
+			return c.Next()
+		}
+		return limiter.RunUpload(c.UserContext(), getActor(c.UserContext()).UserID, func() error {
+			if err := c.Context().SetReadDeadline(time.Now().Add(uploadReadTimeout)); err != nil {
+				return err
+			}
+			return c.Next()
+		})
+	}
+}
 
 // readUploadedFile returns the content of the multipart part named "file".
 func readUploadedFile(body *multipart.Reader) ([]byte, error) {
