@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net/netip"
 	"strings"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/shopspring/decimal"
@@ -26,6 +27,8 @@ type Config struct {
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES,required"`
 	// AuthAttemptsPerAddress limits each public /auth route, per client address and 15 minutes.
 	AuthAttemptsPerAddress int `env:"AUTH_ATTEMPTS_PER_ADDRESS" envDefault:"300"`
+	// RateLimitTimeout is how long a rate limit waits for Redis before it allows the attempt.
+	RateLimitTimeout time.Duration `env:"RATE_LIMIT_TIMEOUT" envDefault:"500ms"`
 	// UserRequestsPerMinute and SocketsPerUser apply on each server separately. The defaults allow
 	// for a venue whose doors all share one account.
 	UserRequestsPerMinute int `env:"USER_REQUESTS_PER_MINUTE" envDefault:"60000"`

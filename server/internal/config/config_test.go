@@ -37,8 +37,8 @@ func TestOneErrorNamesEveryMissingSetting(t *testing.T) {
 func TestErrorNamesAnInvalidSetting(t *testing.T) {
 	invalidValues := map[string]string{
 		"JWT_SECRET": "short", "PUBLIC_URL": "ropeline.example", "BCRYPT_COST": "99", "LOG_LEVEL": "verbose",
-		"TRUSTED_PROXIES": "proxy", "USER_REQUESTS_PER_MINUTE": "0", "SOCKETS_PER_USER": "-1",
-		"DATABASE_MAX_CONNECTIONS": "many", "FULL_PLAN_FEE": "free",
+		"TRUSTED_PROXIES": "proxy", "USER_REQUESTS_PER_MINUTE": "0", "SOCKETS_PER_USER": "-1", "RATE_LIMIT_TIMEOUT": "0s",
+		"DATABASE_MAX_CONNECTIONS": "many", "FULL_PLAN_FEE": "-29", "FULL_PLAN_CURRENCY": "€",
 	}
 	for name, value := range invalidValues {
 		environment := buildRequiredEnvironment()

@@ -8,6 +8,8 @@ import (
 
 	"github.com/caarlos0/env/v11"
 	"golang.org/x/crypto/bcrypt"
+
+	"ropeline/server/internal/validation"
 )
 
 const minimumSecretLength = 32
@@ -16,6 +18,7 @@ func validateSettings(settings Config) error {
 	problems := []error{
 		checkMinimum("the length of JWT_SECRET", len(settings.JWTSecret), minimumSecretLength),
 		checkMinimum("AUTH_ATTEMPTS_PER_ADDRESS", settings.AuthAttemptsPerAddress, 1),
+		checkMinimum("RATE_LIMIT_TIMEOUT in milliseconds", int(settings.RateLimitTimeout.Milliseconds()), 1),
 		checkMinimum("USER_REQUESTS_PER_MINUTE", settings.UserRequestsPerMinute, 1),
 		checkMinimum("SOCKETS_PER_USER", settings.SocketsPerUser, 1),
 		checkMinimum("NOTICES_PER_SECOND", settings.NoticesPerSecond, 1),
@@ -26,6 +29,12 @@ func validateSettings(settings Config) error {
 	}
 	if publicURL, err := url.Parse(settings.PublicURL); err != nil || publicURL.Host == "" {
 		problems = append(problems, fmt.Errorf("PUBLIC_URL %q is not an absolute URL", settings.PublicURL))
+	}
+	if fee := settings.Billing.Fee.String(); !validation.IsMoney(fee) {
+		problems = append(problems, fmt.Errorf("FULL_PLAN_FEE is %s, expected at least 0 with at most 4 decimals", fee))
+	}
+	if !validation.IsCurrencyCode(settings.Billing.FeeCurrency) {
+		problems = append(problems, fmt.Errorf("FULL_PLAN_CURRENCY %q is not an ISO 4217 code", settings.Billing.FeeCurrency))
 	}
 	return errors.Join(problems...)
 }

@@ -56,7 +56,7 @@ func Open(settings config.Config) (*Dependencies, error) {
 		DB:        db,
 		Redis:     redisClient,
 		Publisher: publisher,
-		Limiter:   ratelimit.NewLimiter(redisClient, settings.Redis.Namespace),
+		Limiter:   ratelimit.NewLimiter(redisClient, settings.Redis.Namespace, settings.RateLimitTimeout),
 		Mailer:    mailer,
 		Storage:   storage.NewStore(settings.Storage),
 		Tokens:    token.Signer{Secret: []byte(settings.JWTSecret)},

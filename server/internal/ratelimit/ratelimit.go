@@ -1,4 +1,4 @@
-// Package ratelimit enforces rate limits that all servers share through Redis.
+// Package ratelimit enforces the limits that all servers share through Redis, and those of one process.
 package ratelimit
 
 import (
@@ -15,8 +15,6 @@ import (
 	"ropeline/server/internal/openapi"
 )
 
-const redisTimeout = 500 * time.Millisecond
-
 // Limit allows Count attempts per Period for each subject.
 type Limit struct {
 	Name   string
@@ -28,17 +26,18 @@ type Limit struct {
 type Limiter struct {
 	limiter   *redis_rate.Limiter
 	namespace string
+	timeout   time.Duration
 }
 
-// NewLimiter returns a Limiter whose keys include namespace.
-func NewLimiter(client *redis.Client, namespace string) *Limiter {
-	return &Limiter{limiter: redis_rate.NewLimiter(client), namespace: namespace}
+// NewLimiter returns a Limiter whose keys include namespace, and whose Redis calls end after timeout.
+func NewLimiter(client *redis.Client, namespace string, timeout time.Duration) *Limiter {
+	return &Limiter{limiter: redis_rate.NewLimiter(client), namespace: namespace, timeout: timeout}
 }
 
 // ConsumeAttempt counts one attempt by subject and returns a rate_limited error past the limit.
 // While Redis is unreachable it allows the attempt, so that staff can still sign in.
 func (l *Limiter) ConsumeAttempt(ctx context.Context, limit Limit, subject string) error {
-	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	ctx, cancel := context.WithTimeout(ctx, l.timeout)
 	defer cancel()
 
 	result, err := l.limiter.Allow(ctx, l.buildKey(limit, subject), redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period})
@@ -55,7 +54,7 @@ func (l *Limiter) ConsumeAttempt(ctx context.Context, limit Limit, subject strin
 
 // ResetAttempts clears the count of subject, so that a limit applies to consecutive failures only.
 func (l *Limiter) ResetAttempts(ctx context.Context, limit Limit, subject string) {
-	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	ctx, cancel := context.WithTimeout(ctx, l.timeout)
 	defer cancel()
 	if err := l.limiter.Reset(ctx, l.buildKey(limit, subject)); err != nil {
 		slog.WarnContext(ctx, "rate limit not reset", "limit", limit.Name, "error", err)

@@ -49,6 +49,16 @@ func IsEmailAddress(text string) bool {
 	return structValidator.Var(text, "padded_email") == nil
 }
 
+// IsMoney reports whether text is an amount in the API's Money format.
+func IsMoney(text string) bool {
+	return moneyPattern.MatchString(text)
+}
+
+// IsCurrencyCode reports whether text is an ISO 4217 code.
+func IsCurrencyCode(text string) bool {
+	return structValidator.Var(text, "iso4217") == nil
+}
+
 // NormalizeEmail returns the form in which addresses are stored and compared.
 func NormalizeEmail(email string) string {
 	return strings.ToLower(strings.TrimSpace(email))
@@ -66,7 +76,7 @@ func newValidator() *validator.Validate {
 		// PostgreSQL cannot store U+0000 in text.
 		"nonul": func(field validator.FieldLevel) bool { return !strings.ContainsRune(field.Field().String(), 0) },
 		"utf8":  func(field validator.FieldLevel) bool { return utf8.ValidString(field.Field().String()) },
-		"money": func(field validator.FieldLevel) bool { return moneyPattern.MatchString(field.Field().String()) },
+		"money": func(field validator.FieldLevel) bool { return IsMoney(field.Field().String()) },
 		"padded_email": func(field validator.FieldLevel) bool {
 			return instance.Var(strings.TrimSpace(field.Field().String()), "email") == nil
 		},
@@ -75,7 +85,7 @@ func newValidator() *validator.Validate {
 			return err == nil && len(field.Field().String()) <= limit
 		},
 		"timestamp": func(field validator.FieldLevel) bool {
-			timestamp, isTime := field.Field().Interface().(time.Time)
+			timestamp, isTime := reflect.TypeAssert[time.Time](field.Field())
 			return isTime && timestamp.Year() >= 2000 && timestamp.Year() < 2200
 		},
 	}
