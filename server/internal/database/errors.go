@@ -32,7 +32,9 @@ func ConvertError(err error) *apierror.Error {
 	}
 
 	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
-	if !isPostgresError {
+	// A refused connection can have SQLSTATE 42501 too, and a 403 makes devices erase their replicas.
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	if !isPostgresError || isConnectError {
 		return nil
 	}
 	var code openapi.ErrorCode

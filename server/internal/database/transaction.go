@@ -21,7 +21,7 @@ type EventRequest struct {
 // RunAsUser runs work in a transaction under the actor's row rules.
 func (db *DB) RunAsUser(ctx context.Context, actor access.Actor, work func(tx *gorm.DB) error) error {
 	return db.AsSystem(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Exec("SELECT begin_user_request(?, ?)", actor.UserID, actor.SessionVersion).Error; err != nil {
+		if err := beginUserRequest(tx, actor); err != nil {
 			return err
 		}
 		return work(tx)
@@ -47,6 +47,20 @@ func (db *DB) WriteEvent(ctx context.Context, request EventRequest, work func(tx
 		}
 		return work(tx)
 	})
+}
+
+// WriteEventAsNonMember is WriteEvent for an actor who has no role yet: its creator or an invitee.
+func (db *DB) WriteEventAsNonMember(ctx context.Context, actor access.Actor, eventID uuid.UUID, work func(tx *gorm.DB) error) error {
+	err := db.WriteEventAsSystem(ctx, eventID, func(tx *gorm.DB) error {
+		if err := beginUserRequest(tx, actor); err != nil {
+			return err
+		}
+		return work(tx)
+	})
+	if err == nil {
+		db.OnUserChange(actor.UserID)
+	}
+	return err
 }
 
 // AuthorizeRequest authorizes request outside a transaction and returns the actor's role.
@@ -88,6 +102,10 @@ func (db *DB) commitEventChange(ctx context.Context, eventID uuid.UUID, work fun
 	}
 	db.OnEventChange(eventID)
 	return nil
+}
+
+func beginUserRequest(tx *gorm.DB, actor access.Actor) error {
+	return tx.Exec("SELECT begin_user_request(?, ?)", actor.UserID, actor.SessionVersion).Error
 }
 
 func beginEventRequest(tx *gorm.DB, request EventRequest, isWrite bool) (openapi.Role, error) {

@@ -54,10 +54,7 @@ func (s Service) CreateEvent(ctx context.Context, actor access.Actor, input open
 	row, finance := convertEventInput(eventID, input)
 	row.OwnerID = actor.UserID
 
-	err = s.DB.RunAsUser(ctx, actor, func(tx *gorm.DB) error {
-		if err := database.LockEvent(tx, eventID); err != nil {
-			return err
-		}
+	err = s.DB.WriteEventAsNonMember(ctx, actor, eventID, func(tx *gorm.DB) error {
 		for _, rows := range []any{&row, &finance, buildDefaultTiers(eventID), buildDefaultList(eventID)} {
 			if err := tx.Create(rows).Error; err != nil {
 				return err
@@ -66,9 +63,6 @@ func (s Service) CreateEvent(ctx context.Context, actor access.Actor, input open
 		event, err = readEvent(tx, eventID)
 		return err
 	})
-	if err == nil {
-		s.DB.OnUserChange(actor.UserID)
-	}
 	return event, err
 }
 

@@ -36,7 +36,7 @@ func (s Service) AcceptInvitation(ctx context.Context, actor access.Actor, membe
 	if err := s.Limiter.ConsumeAttempt(ctx, joinAttemptLimit, actor.UserID.String()+membershipID.String()); err != nil {
 		return membership, err
 	}
-	err = s.writeAsInvitee(ctx, actor, location.EventID, func(tx *gorm.DB) error {
+	err = s.DB.WriteEventAsNonMember(ctx, actor, location.EventID, func(tx *gorm.DB) error {
 		if err := tx.Exec("SELECT accept_invitation(?, ?)", membershipID, token.NormalizeCode(joinCode)).Error; err != nil {
 			return err
 		}
@@ -47,22 +47,7 @@ func (s Service) AcceptInvitation(ctx context.Context, actor access.Actor, membe
 }
 
 func (s Service) declineInvitation(ctx context.Context, actor access.Actor, eventID, membershipID uuid.UUID) error {
-	return s.writeAsInvitee(ctx, actor, eventID, func(tx *gorm.DB) error {
+	return s.DB.WriteEventAsNonMember(ctx, actor, eventID, func(tx *gorm.DB) error {
 		return tx.Exec("SELECT decline_invitation(?)", membershipID).Error
 	})
-}
-
-// writeAsInvitee is DB.WriteEvent for an actor who has no role in the event yet.
-func (s Service) writeAsInvitee(ctx context.Context, actor access.Actor, eventID uuid.UUID, work func(tx *gorm.DB) error) error {
-	err := s.DB.RunAsUser(ctx, actor, func(tx *gorm.DB) error {
-		if err := database.LockEvent(tx, eventID); err != nil {
-			return err
-		}
-		return work(tx)
-	})
-	if err == nil {
-		s.DB.OnEventChange(eventID)
-		s.DB.OnUserChange(actor.UserID)
-	}
-	return err
 }
