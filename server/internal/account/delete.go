@@ -25,6 +25,10 @@ func (s Service) DeleteAccount(ctx context.Context, actor access.Actor, password
 			return err
 		}
 	}
+	err = s.DB.AsSystem(ctx).Exec("DELETE FROM password_resets WHERE email = (?)", s.selectAccount(ctx, actor).Select("email")).Error
+	if err != nil {
+		return err
+	}
 	if err := requireSession(s.selectAccount(ctx, actor).Delete(&model.Account{}), actor); err != nil {
 		return err
 	}

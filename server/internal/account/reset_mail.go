@@ -2,7 +2,6 @@ package account
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"time"
 
@@ -27,28 +26,32 @@ func (s Service) NewResetMailJob() jobs.Job {
 }
 
 func (s Service) mailResetCodes(ctx context.Context) error {
-	db := s.DB.AsSystem(ctx)
-	if err := db.Exec("DELETE FROM password_resets WHERE expires_at <= now()").Error; err != nil {
+	if err := s.DB.AsSystem(ctx).Exec("DELETE FROM password_resets WHERE expires_at <= now()").Error; err != nil {
 		return err
 	}
-	for {
-		// Advancing mail_due_at both hides the row from other servers and schedules its retry.
-		var reset queuedReset
-		claim := db.Raw(`
-			UPDATE password_resets SET mail_due_at = now() + interval '1 minute'
-			WHERE id = (SELECT id FROM password_resets WHERE mail_due_at <= now() ORDER BY mail_due_at LIMIT 1 FOR UPDATE SKIP LOCKED)
-			RETURNING id, email, code_hash IS NOT NULL AS is_retry`).Scan(&reset)
-		if claim.Error != nil || claim.RowsAffected == 0 {
-			return claim.Error
-		}
-		if err := s.mailResetCode(ctx, reset); err != nil && !errors.Is(err, mail.ErrRecipientRejected) {
-			slog.WarnContext(ctx, "reset code not mailed", "reset_id", reset.ID, "error", err)
-			continue
-		}
-		if err := db.Exec("UPDATE password_resets SET mail_due_at = NULL WHERE id = ?", reset.ID).Error; err != nil {
-			return err
-		}
+	return jobs.RunBatches(ctx, s.mailNextResetCode)
+}
+
+func (s Service) mailNextResetCode(ctx context.Context) (rowCount int, err error) {
+	db := s.DB.AsSystem(ctx)
+	// Advancing mail_due_at both hides the row from other servers and schedules its retry.
+	var reset queuedReset
+	claim := db.Raw(`
+		UPDATE password_resets SET mail_due_at = now() + interval '1 minute'
+		WHERE id = (SELECT id FROM password_resets WHERE mail_due_at <= now() ORDER BY mail_due_at LIMIT 1 FOR UPDATE SKIP LOCKED)
+		RETURNING id, email, code_hash IS NOT NULL AS is_retry`).Scan(&reset)
+	if claim.Error != nil || claim.RowsAffected == 0 {
+		return 0, claim.Error
 	}
+	sendError := s.mailResetCode(ctx, reset)
+	if sendError != nil {
+		slog.WarnContext(ctx, "reset code not mailed", "reset_id", reset.ID, "error", sendError)
+	}
+	// No attempt is the last: the retries end when the row expires.
+	if mail.GetStatus(sendError, false) != mail.StatusQueued {
+		err = db.Exec("UPDATE password_resets SET mail_due_at = NULL WHERE id = ?", reset.ID).Error
+	}
+	return 1, err
 }
 
 // mailResetCode sends nothing to an address that has no account or is past resetMailLimit.

@@ -8,7 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"ropeline/server/internal/openapi"
+	"ropeline/server/internal/mail"
 )
 
 const (
@@ -21,7 +21,7 @@ const (
 	maxAttemptCount = 7
 
 	// statusCleared is stored as NULL.
-	statusCleared openapi.GuestInvitationStatus = ""
+	statusCleared mail.Status = ""
 )
 
 // delivery is a leased row of invitation_deliveries.
@@ -32,10 +32,14 @@ type delivery struct {
 	Invitation   invitation `gorm:"embedded"`
 }
 
+func (d delivery) getStatus(sendError error) mail.Status {
+	return mail.GetStatus(sendError, d.AttemptCount >= maxAttemptCount)
+}
+
 // deliveryResult is the status that an attempt leaves a guest of one event with.
 type deliveryResult struct {
 	eventID uuid.UUID
-	status  openapi.GuestInvitationStatus
+	status  mail.Status
 }
 
 // leaseDeliveries commits the lease before it returns, so no lock is held during SMTP.
@@ -61,7 +65,7 @@ func (s Service) leaseDeliveries(ctx context.Context) (deliveries []delivery, er
 // saveResults stores each result for the deliveries with the given ids.
 func (s Service) saveResults(ctx context.Context, idsByResult map[deliveryResult][]int64) (err error) {
 	for result, ids := range idsByResult {
-		if result.status == openapi.GuestInvitationStatusQueued {
+		if result.status == mail.StatusQueued {
 			err = errors.Join(err, s.scheduleRetries(ctx, ids))
 		} else {
 			err = errors.Join(err, s.finishDeliveries(ctx, ids, result))

@@ -3,13 +3,11 @@ package invitation
 import (
 	"context"
 	"errors"
-	"fmt"
 	"log/slog"
 	"time"
 
 	"ropeline/server/internal/jobs"
 	"ropeline/server/internal/mail"
-	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/ratelimit"
 	"ropeline/server/internal/validation"
 )
@@ -24,24 +22,16 @@ var addressLimit = ratelimit.Limit{Name: "invitation_address", Count: 30, Period
 
 // NewMailJob returns the job that sends the queued invitations.
 func (s Service) NewMailJob() jobs.Job {
-	return jobs.Job{Name: mailJobName, Interval: 5 * time.Second, Run: s.sendQueuedInvitations}
+	return jobs.Job{Name: mailJobName, Interval: 5 * time.Second, Run: func(ctx context.Context) error {
+		return jobs.RunBatches(ctx, s.mailNextBatch)
+	}}
 }
 
-func (s Service) sendQueuedInvitations(ctx context.Context) error {
-	// A mailing that outlasts this run continues in the next one.
-	for ctx.Err() == nil {
-		deliveries, err := s.leaseDeliveries(ctx)
-		if err != nil || len(deliveries) == 0 {
-			return err
-		}
-		if err := s.sendBatch(ctx, deliveries); err != nil {
-			return err
-		}
+func (s Service) mailNextBatch(ctx context.Context) (rowCount int, err error) {
+	deliveries, err := s.leaseDeliveries(ctx)
+	if err != nil || len(deliveries) == 0 {
+		return 0, err
 	}
-	return nil
-}
-
-func (s Service) sendBatch(ctx context.Context, deliveries []delivery) error {
 	connection, connectError := s.Mailer.Connect(ctx)
 	if connectError == nil {
 		defer connection.Close()
@@ -54,11 +44,11 @@ func (s Service) sendBatch(ctx context.Context, deliveries []delivery) error {
 		case leased.Invitation.isRevoked():
 			result.status = statusCleared
 		case !validation.IsEmailAddress(leased.Contact):
-			result.status = openapi.GuestInvitationStatusRejected
+			result.status = mail.StatusRejected
 		case s.consumeAddressLimit(ctx, leased) != nil:
-			result.status = openapi.GuestInvitationStatusRateLimited
+			result.status = mail.StatusRateLimited
 		case connectError != nil || ctx.Err() != nil:
-			result.status = leased.getStatusAfterFailure()
+			result.status = leased.getStatus(errors.Join(connectError, ctx.Err()))
 		default:
 			result.status = s.sendInvitation(ctx, connection, leased)
 		}
@@ -68,7 +58,7 @@ func (s Service) sendBatch(ctx context.Context, deliveries []delivery) error {
 	// A sent message must be recorded during a shutdown too, or it would be sent again.
 	saveContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), saveTimeout)
 	defer cancel()
-	return errors.Join(connectError, s.saveResults(saveContext, idsByResult))
+	return len(deliveries), errors.Join(connectError, s.saveResults(saveContext, idsByResult))
 }
 
 // consumeAddressLimit counts a delivery once, at its first attempt, also when ctx has ended.
@@ -79,52 +69,13 @@ func (s Service) consumeAddressLimit(ctx context.Context, leased delivery) error
 	return s.Limiter.ConsumeAttempt(context.WithoutCancel(ctx), addressLimit, validation.NormalizeEmail(leased.Contact))
 }
 
-func (s Service) sendInvitation(ctx context.Context, connection *mail.Connection, leased delivery) openapi.GuestInvitationStatus {
+func (s Service) sendInvitation(ctx context.Context, connection *mail.Connection, leased delivery) mail.Status {
 	message, err := s.buildMessage(leased.Contact, leased.Invitation)
 	if err == nil {
 		err = connection.SendMessage(message)
 	}
-	switch {
-	case err == nil:
-		return openapi.GuestInvitationStatusSent
-	case errors.Is(err, mail.ErrRecipientRejected):
-		return openapi.GuestInvitationStatusRejected
-	default:
-		slog.WarnContext(ctx, "invitation not sent", "delivery_id", leased.ID, "attempt_count", leased.AttemptCount, "error", err)
-		return leased.getStatusAfterFailure()
+	if err != nil {
+		slog.WarnContext(ctx, "invitation not mailed", "delivery_id", leased.ID, "attempt_count", leased.AttemptCount, "error", err)
 	}
-}
-
-func (d delivery) getStatusAfterFailure() openapi.GuestInvitationStatus {
-	if d.AttemptCount < maxAttemptCount {
-		return openapi.GuestInvitationStatusQueued
-	}
-	return openapi.GuestInvitationStatusFailed
-}
-
-func (s Service) buildMessage(address string, invited invitation) (mail.Message, error) {
-	schedule, scheduleError := invited.formatSchedule()
-	qrImage, qrError := invited.encodeQRImage()
-	// The guest's name keeps mail clients from collapsing a family's invitations into one thread.
-	title := collapseWhitespace(fmt.Sprintf("%s, you’re invited to %s", invited.GuestName, invited.EventName))
-	details := []mail.Detail{{Label: "When", Value: schedule}}
-	if invited.Venue != "" {
-		details = append(details, mail.Detail{Label: "Where", Value: collapseWhitespace(invited.Venue)})
-	}
-	details = append(details, mail.Detail{
-		Label: "Pass", Value: collapseWhitespace(fmt.Sprintf("%s · Admits %d", invited.TierName, invited.Headcount)),
-	})
-	return mail.Message{
-		ToAddress:  address,
-		Subject:    title,
-		Heading:    title,
-		Paragraphs: []string{"Show the code below at the door."},
-		Details:    details,
-		QRImage:    qrImage,
-		CodeLabel:  "Invite code",
-		Code:       invited.QRCode,
-		LinkLabel:  "Tell us if you’re coming",
-		LinkURL:    s.getLinkURL(invited.LinkToken),
-		Footnote:   "This invitation is just for you. Whoever has the code can use it, so please don’t forward it.",
-	}, errors.Join(scheduleError, qrError)
+	return leased.getStatus(err)
 }

@@ -12,6 +12,7 @@ import (
 	"ropeline/server/internal/apierror"
 	"ropeline/server/internal/database"
 	"ropeline/server/internal/jobs"
+	"ropeline/server/internal/mail"
 	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/ratelimit"
 	"ropeline/server/internal/validation"
@@ -78,7 +79,7 @@ func (s Service) queueInvitations(ctx context.Context, request database.EventReq
 		err := s.DB.WriteEvent(ctx, request, func(tx *gorm.DB) error {
 			result := tx.Table("guest_contacts").
 				Where("event_id = ? AND guest_id IN ? AND contact IS NOT NULL", request.EventID, batch).Where(statusCondition).
-				Update("invitation_status", openapi.GuestInvitationStatusQueued)
+				Update("invitation_status", mail.StatusQueued)
 			if result.Error != nil {
 				return result.Error
 			}

@@ -29,3 +29,14 @@ type Job struct {
 func RequestRun(tx *gorm.DB, jobName string) error {
 	return tx.Exec("SELECT pg_notify(?, ?)", notificationChannel, jobName).Error
 }
+
+// RunBatches calls processBatch until it fails or finds no rows. When ctx ends first, the next run
+// of the job continues with the remaining rows.
+func RunBatches(ctx context.Context, processBatch func(ctx context.Context) (rowCount int, err error)) error {
+	for ctx.Err() == nil {
+		if rowCount, err := processBatch(ctx); err != nil || rowCount == 0 {
+			return err
+		}
+	}
+	return nil
+}

@@ -78,18 +78,29 @@ func (r Runner) scheduleJob(ctx context.Context, job Job, runRequests <-chan str
 	task := asynq.NewTask(job.Name, nil, asynq.Queue(r.QueueName), asynq.MaxRetry(0), asynq.Timeout(runTimeout))
 	ticks := time.Tick(job.Interval)
 	for ctx.Err() == nil {
-		enqueueContext, cancel := context.WithTimeout(ctx, enqueueTimeout)
-		if _, err := client.EnqueueContext(enqueueContext, task); err != nil && ctx.Err() == nil {
-			slog.WarnContext(ctx, "job not enqueued", "job", job.Name, "error", err)
-		}
-		cancel()
-
+		enqueueWithRetry(ctx, client, task)
 		waitForDelay(ctx, minimumEnqueueInterval)
 		select {
 		case <-ctx.Done():
 		case <-runRequests:
 		case <-ticks:
 		}
+	}
+}
+
+// enqueueWithRetry outlasts a Redis outage, so a run request does not wait for its job's next period.
+func enqueueWithRetry(ctx context.Context, client *asynq.Client, task *asynq.Task) {
+	for attemptCount := 1; ; attemptCount++ {
+		enqueueContext, cancel := context.WithTimeout(ctx, enqueueTimeout)
+		_, err := client.EnqueueContext(enqueueContext, task)
+		cancel()
+		if err == nil || ctx.Err() != nil {
+			return
+		}
+		if attemptCount == 1 {
+			slog.WarnContext(ctx, "job not enqueued; retrying", "job", task.Type(), "error", err)
+		}
+		waitForDelay(ctx, reconnectDelay)
 	}
 }
 

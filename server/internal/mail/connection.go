@@ -42,7 +42,7 @@ func (c *Connection) SendMessage(message Message) error {
 	case !isSendError:
 		return err
 	case sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= 500:
-		return ErrRecipientRejected
+		return errRecipientRejected
 	default:
 		return fmt.Errorf("SMTP failure while %s: reply code %d", sendError.Reason, sendError.ErrorCode())
 	}

@@ -47,7 +47,7 @@ func buildMIMEMessage(fromAddress *netmail.Address, message Message) (*gomail.Ms
 	mimeMessage := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	mimeMessage.FromMailAddress(fromAddress)
 	if mimeMessage.To(message.ToAddress) != nil {
-		return nil, ErrRecipientRejected
+		return nil, errRecipientRejected
 	}
 	mimeMessage.Subject(strings.Join(strings.Fields(message.Subject), " "))
 

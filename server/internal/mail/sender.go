@@ -17,8 +17,8 @@ import (
 
 const smtpTimeout = 15 * time.Second
 
-// ErrRecipientRejected reports a permanent refusal of the recipient, which a retry cannot fix.
-var ErrRecipientRejected = errors.New("recipient address was rejected")
+// errRecipientRejected reports a permanent refusal of the recipient, which a retry cannot fix.
+var errRecipientRejected = errors.New("recipient address was rejected")
 
 // Sender sends messages through one SMTP server.
 type Sender struct {

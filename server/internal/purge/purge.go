@@ -46,22 +46,20 @@ func runForEvents(ctx context.Context, db *database.DB, eventIDQuery string, ste
 		if ctx.Err() != nil {
 			break
 		}
-		if err := runBatches(ctx, db, eventID, step); err != nil {
+		if err := runForEvent(ctx, db, eventID, step); err != nil {
 			failures = append(failures, fmt.Errorf("purge event_id %s: %w", eventID, err))
 		}
 	}
 	return errors.Join(failures...)
 }
 
-func runBatches(ctx context.Context, db *database.DB, eventID uuid.UUID, step batchStep) error {
-	for {
+func runForEvent(ctx context.Context, db *database.DB, eventID uuid.UUID, step batchStep) error {
+	return jobs.RunBatches(ctx, func(ctx context.Context) (int, error) {
 		var rowCount int64
 		err := db.WriteEventAsSystem(ctx, eventID, func(tx *gorm.DB) (err error) {
 			rowCount, err = step(tx, eventID)
 			return err
 		})
-		if err != nil || rowCount == 0 {
-			return err
-		}
-	}
+		return int(rowCount), err
+	})
 }

@@ -2,7 +2,6 @@ package team
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -46,27 +45,23 @@ type queuedMail struct {
 
 // NewMailJob returns the job that mails the queued join codes.
 func (s Service) NewMailJob() jobs.Job {
-	return jobs.Job{Name: mailJobName, Interval: 30 * time.Second, Run: s.mailJoinCodes}
+	return jobs.Job{Name: mailJobName, Interval: 30 * time.Second, Run: func(ctx context.Context) error {
+		return jobs.RunBatches(ctx, s.mailNextJoinCode)
+	}}
 }
 
-func (s Service) mailJoinCodes(ctx context.Context) error {
-	for {
-		queued, isClaimed, err := s.claimQueuedMail(ctx)
-		if !isClaimed {
-			return err
-		}
-		status := s.deliverMail(ctx, queued)
-		if status == openapi.TeamMemberMailStatusQueued {
-			continue
-		}
+func (s Service) mailNextJoinCode(ctx context.Context) (rowCount int, err error) {
+	queued, isClaimed, err := s.claimQueuedMail(ctx)
+	if !isClaimed {
+		return 0, err
+	}
+	if status := s.deliverMail(ctx, queued); status != mail.StatusQueued {
 		// The code is compared because a resend may have replaced the row during delivery.
 		err = s.DB.AsSystem(ctx).Exec("UPDATE join_codes SET mail_status = ? WHERE membership_id = ? AND code = ?",
 			status, queued.MembershipID, queued.Code).Error
-		if err != nil {
-			return err
-		}
 		s.DB.OnUserChange(queued.OwnerID)
 	}
+	return 1, err
 }
 
 // claimQueuedMail advances mail_due_at, which both hides the row from other servers and schedules its retry.
@@ -89,22 +84,15 @@ func (s Service) claimQueuedMail(ctx context.Context) (queued queuedMail, isClai
 }
 
 // deliverMail returns the new mail_status, which stays queued after a failure that will be retried.
-func (s Service) deliverMail(ctx context.Context, queued queuedMail) openapi.TeamMemberMailStatus {
+func (s Service) deliverMail(ctx context.Context, queued queuedMail) mail.Status {
 	if queued.MailAttemptCount == 1 && s.consumeMailAttempt(ctx, queued) != nil {
-		return openapi.TeamMemberMailStatusRateLimited
+		return mail.StatusRateLimited
 	}
 	err := s.Mailer.SendMessage(ctx, buildMessage(queued))
-	if err == nil {
-		return openapi.TeamMemberMailStatusSent
+	if err != nil {
+		slog.WarnContext(ctx, "join code not mailed", "membership_id", queued.MembershipID, "attempt_count", queued.MailAttemptCount, "error", err)
 	}
-	if errors.Is(err, mail.ErrRecipientRejected) {
-		return openapi.TeamMemberMailStatusRejected
-	}
-	slog.WarnContext(ctx, "join code not mailed", "membership_id", queued.MembershipID, "attempt_count", queued.MailAttemptCount, "error", err)
-	if queued.MailAttemptCount >= maxMailAttemptCount {
-		return openapi.TeamMemberMailStatusFailed
-	}
-	return openapi.TeamMemberMailStatusQueued
+	return mail.GetStatus(err, queued.MailAttemptCount >= maxMailAttemptCount)
 }
 
 func (s Service) consumeMailAttempt(ctx context.Context, queued queuedMail) error {
