@@ -7,6 +7,7 @@ import (
 	"encoding/json"
 	"slices"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,7 +16,10 @@ import (
 	"ropeline/server/internal/openapi"
 )
 
-const publishTimeout = time.Second
+const (
+	publishTimeout    = time.Second
+	publishRetryDelay = 250 * time.Millisecond
+)
 
 // notice is the message that servers exchange through Redis.
 type notice struct {
@@ -33,6 +37,7 @@ type Publisher struct {
 	pending      notice
 	isPublishing bool
 	publishing   sync.WaitGroup
+	isClosed     atomic.Bool
 }
 
 // NewPublisher returns a Publisher for the channel of namespace.
@@ -57,6 +62,7 @@ func (p *Publisher) PublishAlert(ctx context.Context, userID uuid.UUID, message 
 
 // Close waits until the pending notices are published or have failed.
 func (p *Publisher) Close() {
+	p.isClosed.Store(true)
 	p.publishing.Wait()
 }
 
@@ -82,8 +88,10 @@ func (p *Publisher) publishPending() {
 		if isEmpty {
 			return
 		}
-		// A failure loses no data: hubs that lose Redis close their sockets, and devices poll.
-		_ = p.publishNotice(context.Background(), next)
+		// A publish can fail while hubs keep their subscriptions, and their sockets would miss it.
+		for p.publishNotice(context.Background(), next) != nil && !p.isClosed.Load() {
+			time.Sleep(publishRetryDelay)
+		}
 	}
 }
 
