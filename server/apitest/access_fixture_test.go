@@ -1,9 +1,6 @@
 package apitest
 
 import (
-	"bytes"
-	"image"
-	"image/png"
 	"maps"
 	"net/http"
 	"strings"
@@ -56,7 +53,7 @@ func newAccessScenarioOwnedBy(user *apiClient, callerKind string) accessScenario
 	owner := user.createEvent(input)
 	invitation := owner.inviteAddress(generateEmail())
 	caller := createCaller(owner, callerKind, invitation.InvitedEmail)
-	event := decodeBody[openapi.Event](owner.uploadFile(http.MethodPut, owner.getPath("/cover"), encodeBlankPNG()).requireStatus(http.StatusOK))
+	event := decodeBody[openapi.Event](owner.sendCoverPhoto().requireStatus(http.StatusOK))
 
 	scenario := accessScenario{owner: owner, caller: caller, values: map[string]string{
 		"event_id": owner.eventID.String(), "venue": input.Venue, "ticket_price": input.TicketPrice, "cost": input.Cost,
@@ -155,12 +152,4 @@ func (s accessScenario) sendCase(route contractRoute, request routeCase) apiResp
 		}
 	}
 	return response
-}
-
-func encodeBlankPNG() []byte {
-	var content bytes.Buffer
-	if err := png.Encode(&content, image.NewGray(image.Rect(0, 0, 16, 16))); err != nil {
-		panic(err)
-	}
-	return content.Bytes()
 }

@@ -5,12 +5,8 @@ import (
 	"regexp"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-
-	"ropeline/server/internal/openapi"
 )
 
 // getRestrictedNames matches the names of the scenario's values that callerKind must never receive.
@@ -134,30 +130,5 @@ func TestSocketAnnouncesNoChangeToANonMember(t *testing.T) {
 func TestSocketRefusesAnEndedSession(t *testing.T) {
 	t.Parallel()
 
-	assert.Equal(t, 4401, newAccessScenario(t, "ended_session").caller.dialSocket().waitForCloseCode())
-}
-
-func (s socketClient) readThroughFirstAlert() string {
-	s.t.Helper()
-	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(waitTimeout)))
-	var received strings.Builder
-	for !strings.Contains(received.String(), `"type":"`+string(openapi.AlertMessageTypeAlert)) {
-		_, message, err := s.connection.ReadMessage()
-		require.NoError(s.t, err)
-		received.Write(message)
-	}
-	return received.String()
-}
-
-func (s socketClient) readThroughClose() string {
-	s.t.Helper()
-	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(waitTimeout)))
-	var received strings.Builder
-	for {
-		_, message, err := s.connection.ReadMessage()
-		if err != nil {
-			return received.String()
-		}
-		received.Write(message)
-	}
+	assert.Equal(t, closeUnauthorized, newAccessScenario(t, "ended_session").caller.dialSocket().waitForCloseCode())
 }

@@ -32,7 +32,7 @@ func TestAccountDeletionEndsItsSessionsAndTheirSockets(t *testing.T) {
 
 	user.deleteAccount()
 
-	assert.Equal(t, 4401, socket.waitForCloseCode())
+	assert.Equal(t, closeUnauthorized, socket.waitForCloseCode())
 	user.get("/events").requireError(http.StatusUnauthorized, openapi.ErrorCodeUnauthorized)
 }
 
@@ -69,4 +69,15 @@ func TestNewAccountWithADeletedAccountsEmailInheritsNothing(t *testing.T) {
 	successor := signUpOnServer(t, sharedServer, manager.Profile.Email)
 
 	assert.Empty(t, successor.listEvents())
+}
+
+func TestAccountDeletionErasesItsEmail(t *testing.T) {
+	t.Parallel()
+	manager := createEvent(t).addMember(openapi.RoleManager)
+	manager.createEvent(buildEventInput())
+	manager.requestResetCode()
+
+	manager.deleteAccount()
+
+	assert.Empty(t, manager.findTablesContaining(manager.Profile.Email))
 }

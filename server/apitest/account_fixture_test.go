@@ -5,12 +5,9 @@ import (
 	"encoding/json"
 	"net/http"
 	"regexp"
-	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
-	"ropeline/server/dev/devserver"
 	"ropeline/server/internal/openapi"
 )
 
@@ -21,16 +18,6 @@ const (
 )
 
 var mailedCodePattern = regexp.MustCompile(`code: (\w{4} \w{4})`)
-
-// startServerWithSettings starts a server of the test's own, on the stand-in Redis.
-func startServerWithSettings(t *testing.T, environment map[string]string) *devserver.Server {
-	t.Helper()
-	environment["REDIS_URL"] = ""
-	server, err := devserver.Start(t.Context(), devserver.Options{ListenAddress: "127.0.0.1:0", IsTemporary: true, Environment: environment})
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, server.Close()) })
-	return server
-}
 
 func (c *apiClient) sendSignIn(password string) apiResponse {
 	return c.post("/auth/sign-in", openapi.SignInRequest{Email: c.Profile.Email, Password: password})
@@ -63,19 +50,6 @@ func (c *apiClient) postForwarded(forwardedFor, path string, body any) apiRespon
 func (c *apiClient) waitForMailedCode(mailIndex int) string {
 	c.t.Helper()
 	mailbox := c.server.Mailbox
-	require.Eventually(c.t, func() bool { return len(mailbox.ListMessages(c.Profile.Email)) > mailIndex }, waitTimeout, 20*time.Millisecond)
+	waitUntil(c.t, func() bool { return len(mailbox.ListMessages(c.Profile.Email)) > mailIndex })
 	return mailedCodePattern.FindStringSubmatch(mailbox.ListMessages(c.Profile.Email)[mailIndex].Text)[1]
-}
-
-// executeAsSystem runs a statement that needs no event lock, outside the row rules.
-func (c *apiClient) executeAsSystem(statement string, arguments ...any) {
-	c.t.Helper()
-	require.NoError(c.t, c.server.Dependencies.DB.AsSystem(c.t.Context()).Exec(statement, arguments...).Error)
-}
-
-// waitUntilRowExists polls query outside the row rules.
-func (c *apiClient) waitUntilRowExists(query string, arguments ...any) {
-	c.t.Helper()
-	db := c.server.Dependencies.DB.AsSystem(c.t.Context())
-	require.Eventually(c.t, func() bool { return db.Exec(query, arguments...).RowsAffected > 0 }, waitTimeout, 20*time.Millisecond)
 }

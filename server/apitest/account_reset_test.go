@@ -53,7 +53,7 @@ func TestPasswordResetEndsOtherSessionsAndTheirSockets(t *testing.T) {
 
 	user.sendResetCode(user.requestResetCode()).requireStatus(http.StatusOK)
 
-	assert.Equal(t, 4401, socket.waitForCloseCode())
+	assert.Equal(t, closeUnauthorized, socket.waitForCloseCode())
 	user.get("/events").requireError(http.StatusUnauthorized, openapi.ErrorCodeUnauthorized)
 }
 
@@ -126,7 +126,7 @@ func TestPasswordResetAnswersAnUnknownEmailLikeAWrongCode(t *testing.T) {
 
 func TestResetAttemptsAreLimitedWhileRedisIsDown(t *testing.T) {
 	t.Parallel()
-	user := signUpOnServer(t, startServerWithSettings(t, map[string]string{}), generateEmail())
+	user := signUpOnServer(t, startPrivateServer(t, nil), generateEmail())
 	resetCode := user.requestResetCode()
 	user.server.Redis.SetError("unavailable")
 

@@ -24,10 +24,10 @@ func (c *apiClient) listAlerts(kind openapi.AlertKind) []openapi.Alert {
 // waitForNewGuestAlerts waits, because the job may be converting the batch during a list call.
 func (c *apiClient) waitForNewGuestAlerts(expectedCount int) (alerts []openapi.Alert) {
 	c.t.Helper()
-	require.Eventually(c.t, func() bool {
+	waitUntil(c.t, func() bool {
 		alerts = c.listAlerts(openapi.AlertKindNewGuest)
 		return len(alerts) >= expectedCount
-	}, waitTimeout, 20*time.Millisecond)
+	})
 	require.Len(c.t, alerts, expectedCount)
 	return alerts
 }
@@ -38,19 +38,12 @@ func (c *eventClient) expireGroupingWindow() {
 	c.executeAsSystem("UPDATE new_guest_batches SET due_at = due_at - interval '1 minute' WHERE event_id = ?", c.eventID)
 }
 
-func (c *eventClient) addGuestInTier(tierName string) openapi.Guest {
-	c.t.Helper()
-	row := c.buildGuestRow(0)
-	row.TierID = c.tierIDs[tierName]
-	return c.addGuestRow(row)
-}
-
 // reportArrival syncs a check-in and returns the operation that undoes it.
 func (c *eventClient) reportArrival(guest openapi.Guest) syncOperation {
 	c.t.Helper()
 	checkIn := buildCheckInOperation(guest.ID, time.Now())
 	c.applyOperations(checkIn)
-	return buildOperation("check_ins.undo", openapi.RowReference{ID: checkIn.Row.(openapi.CheckInCreateRow).ID})
+	return buildUndoOperation(checkIn)
 }
 
 func (s socketClient) waitForAlert(kind openapi.AlertKind) openapi.AlertMessage {
@@ -60,17 +53,4 @@ func (s socketClient) waitForAlert(kind openapi.AlertKind) openapi.AlertMessage 
 			return message
 		}
 	}
-}
-
-func (c *eventClient) setEventCapacity(capacity int) {
-	c.t.Helper()
-	input := buildEventInput()
-	input.Capacity = capacity
-	c.put(c.getPath(""), input).requireStatus(http.StatusOK)
-}
-
-func (c *eventClient) setMainListCapacity(capacity int) {
-	c.t.Helper()
-	input := openapi.GuestListInput{Name: "Main list", Capacity: &capacity}
-	c.put(c.getPath("/lists/"+c.mainListID.String()), input).requireStatus(http.StatusOK)
 }

@@ -5,7 +5,6 @@ import (
 	"net/http"
 	"slices"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -72,13 +71,9 @@ func TestReadMarkIsPerRecipient(t *testing.T) {
 
 func TestAlertsAreListedDuringARedisOutageAndDeliveredAfterIt(t *testing.T) {
 	t.Parallel()
-	server := startServerWithSettings(t, map[string]string{})
-	owner := signUpOnServer(t, server, generateEmail()).createEvent(buildEventInput())
-	countUndelivered := func() (count int64) {
-		query := server.Dependencies.DB.AsSystem(t.Context()).Table("alert_recipients").Where("NOT is_delivered")
-		assert.NoError(t, query.Count(&count).Error)
-		return count
-	}
+	server := startPrivateServer(t, nil)
+	owner := createEventOnServer(t, server)
+	countUndelivered := func() int { return owner.countRows("SELECT FROM alert_recipients WHERE NOT is_delivered") }
 	server.Redis.Close()
 
 	owner.addMember(openapi.RoleManager).causeEveryAlert(owner)
@@ -86,5 +81,5 @@ func TestAlertsAreListedDuringARedisOutageAndDeliveredAfterIt(t *testing.T) {
 	assert.EqualValues(t, 4, countUndelivered())
 
 	require.NoError(t, server.Redis.Restart())
-	assert.Eventually(t, func() bool { return countUndelivered() == 0 }, waitTimeout, 50*time.Millisecond)
+	waitUntil(t, func() bool { return countUndelivered() == 0 })
 }

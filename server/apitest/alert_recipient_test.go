@@ -45,6 +45,7 @@ func TestEachAlertGoesToItsRolesAndNeverToItsCauser(t *testing.T) {
 	owner.inviteAddress(generateEmail())
 
 	causer.causeEveryAlert(owner)
+	manager.waitForNewGuestAlerts(1)
 
 	assert.ElementsMatch(t, allAlertKinds, owner.listAlertKinds())
 	assert.ElementsMatch(t, allAlertKinds, manager.listAlertKinds())

@@ -154,7 +154,7 @@ func TestPromotersCursorSkipsHiddenRows(t *testing.T) {
 	owner := createEvent(t)
 	promoter := owner.addMember(openapi.RolePromoter)
 	row := owner.buildGuestRow(2)
-	row.ListID = decodeBody[openapi.GuestList](owner.post(owner.getPath("/lists"), jsonObject{"name": "Crew"})).ID
+	row.ListID = owner.addList("Crew")
 	owner.addGuestRow(row)
 
 	page := promoter.getChangesPage(0, 1)

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"io"
+	"mime/multipart"
 	"net/http"
 	"testing"
 
@@ -114,4 +115,16 @@ func decodeBody[Body any](response apiResponse) (body Body) {
 	response.t.Helper()
 	require.NoError(response.t, json.Unmarshal(response.body, &body))
 	return body
+}
+
+func (c *apiClient) uploadFile(method, path string, content []byte) apiResponse {
+	c.t.Helper()
+	var body bytes.Buffer
+	writer := multipart.NewWriter(&body)
+	part, err := writer.CreateFormFile("file", "upload")
+	require.NoError(c.t, err)
+	_, err = part.Write(content)
+	require.NoError(c.t, err)
+	require.NoError(c.t, writer.Close())
+	return c.sendRequest(method, path, http.Header{"Content-Type": {writer.FormDataContentType()}}, &body)
 }

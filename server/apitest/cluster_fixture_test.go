@@ -43,6 +43,7 @@ func listenOnLoopback(t *testing.T) net.Listener {
 
 func newTestCluster(t *testing.T) *testCluster {
 	t.Helper()
+	acquireDatabaseSlot(t)
 	database, err := devserver.CreateDatabase(t.Context(), true)
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, database.Drop()) })
@@ -55,7 +56,7 @@ func newTestCluster(t *testing.T) *testCluster {
 	proxy := startDatabaseProxy(t, database.URL)
 
 	settings := sharedServer.Dependencies.Config
-	settings.Database = config.Database{URL: proxy.databaseURL, MaxConnections: 5}
+	settings.Database = config.Database{URL: proxy.databaseURL, MaxConnections: privatePoolSize}
 	settings.Redis.URL = "redis://" + redis.Addr()
 	settings.Mail.URL = "smtp+insecure://" + mailbox.Address
 	return &testCluster{t: t, settings: settings, proxy: proxy, redis: redis, mailbox: mailbox}
@@ -88,23 +89,7 @@ func (c *testCluster) startServer(ctx context.Context) clusterServer {
 	return clusterServer{Server: started, requestShutdown: cancel, waitForExit: process.Wait}
 }
 
-func (s clusterServer) createEvent(t *testing.T) *eventClient {
-	t.Helper()
-	return signUpOnServer(t, s.Server, generateEmail()).createEvent(buildEventInput())
-}
-
 // switchServer returns the same user's client for another server.
 func (c *eventClient) switchServer(target clusterServer) *eventClient {
 	return c.switchUser(&apiClient{Session: c.Session, t: c.t, server: target.Server})
-}
-
-// connectSocketWithRetry redials while the server refuses sockets, as it does before it has subscribed to Redis.
-func (c *apiClient) connectSocketWithRetry() (socket socketClient) {
-	c.t.Helper()
-	require.Eventually(c.t, func() bool {
-		socket = c.dialSocket()
-		_, _, err := socket.connection.ReadMessage()
-		return err == nil
-	}, waitTimeout, retryInterval)
-	return socket
 }

@@ -1,74 +1,16 @@
 package apitest
 
 import (
-	"bytes"
-	"image"
-	"image/png"
+	"errors"
 	"net/http"
-	"net/http/httptest"
-	"strings"
-	"sync/atomic"
+	"sync"
 	"testing"
-	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"ropeline/server/internal/cover"
 	"ropeline/server/internal/openapi"
 )
-
-// coverClient is the owner of an event on a server with a bucket of its own.
-type coverClient struct {
-	*eventClient
-	bucket      string
-	isStoreDown atomic.Bool
-	// onPutObject runs while the store holds an upload's request.
-	onPutObject atomic.Pointer[func()]
-}
-
-func createEventWithOwnBucket(t *testing.T) *coverClient {
-	t.Helper()
-	owner := &coverClient{bucket: uuid.NewString()}
-	store := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		if owner.isStoreDown.Load() {
-			// The SDK does not retry this status, which keeps the tests short.
-			writer.WriteHeader(http.StatusInsufficientStorage)
-			return
-		}
-		if callback := owner.onPutObject.Load(); callback != nil && request.Method == http.MethodPut {
-			(*callback)()
-		}
-		sharedServer.ObjectStore.Config.Handler.ServeHTTP(writer, request)
-	}))
-	t.Cleanup(store.Close)
-	server := startServerWithSettings(t, map[string]string{"S3_ENDPOINT": store.URL, "S3_BUCKET": owner.bucket})
-	owner.eventClient = signUpOnServer(t, server, generateEmail()).createEvent(buildEventInput())
-	return owner
-}
-
-func (c *coverClient) countObjects() int {
-	listing := httptest.NewRecorder()
-	sharedServer.ObjectStore.Config.Handler.ServeHTTP(listing, httptest.NewRequestWithContext(c.t.Context(), http.MethodGet, "/"+c.bucket, nil))
-	return strings.Count(listing.Body.String(), "<Key>")
-}
-
-func (c *coverClient) runCoverDeletion() error {
-	return cover.NewDeletionJob(c.server.Dependencies).Run(c.t.Context())
-}
-
-func (c *eventClient) sendCoverPhoto() apiResponse {
-	var photo bytes.Buffer
-	require.NoError(c.t, png.Encode(&photo, image.NewGray(image.Rect(0, 0, 40, 20))))
-	return c.uploadFile(http.MethodPut, c.getPath("/cover"), photo.Bytes())
-}
-
-// setCoverPhoto returns the path of the new cover.
-func (c *eventClient) setCoverPhoto() string {
-	c.t.Helper()
-	return "/covers/" + decodeBody[openapi.Event](c.sendCoverPhoto().requireStatus(http.StatusOK)).CoverID.String()
-}
 
 func TestCoverIsServedAsAnImmutableJPEG(t *testing.T) {
 	t.Parallel()
@@ -122,7 +64,7 @@ func TestRemovingACoverDeletesItsObject(t *testing.T) {
 	owner.delete(owner.getPath("/cover")).requireStatus(http.StatusNoContent)
 
 	assert.Nil(t, owner.getChanges(0).EventDetails.Event.CoverID)
-	assert.Eventually(t, func() bool { return owner.countObjects() == 0 }, waitTimeout, 20*time.Millisecond)
+	waitUntil(t, func() bool { return owner.countObjects() == 0 })
 }
 
 // The deletion needs the event lock, so this also shows that the upload does not hold it.
@@ -150,6 +92,17 @@ func TestCoverCallsAreUnavailableDuringAStoreOutage(t *testing.T) {
 	owner.get(coverPath).requireError(http.StatusServiceUnavailable, openapi.ErrorCodeUnavailable)
 }
 
+func TestCheckInAndSyncWorkDuringAStoreOutage(t *testing.T) {
+	t.Parallel()
+	owner := createEventWithOwnBucket(t)
+	owner.setCoverPhoto()
+	owner.isStoreDown.Store(true)
+
+	owner.reportArrival(owner.addGuest(0))
+
+	assert.Equal(t, 1, owner.getChanges(0).CheckedInHeadcount)
+}
+
 func TestCoverOfAnEventPurgedDuringAStoreOutageIsDeletedAfterIt(t *testing.T) {
 	t.Parallel()
 	owner := createEventWithOwnBucket(t)
@@ -163,4 +116,20 @@ func TestCoverOfAnEventPurgedDuringAStoreOutageIsDeletedAfterIt(t *testing.T) {
 	require.NoError(t, owner.runCoverDeletion())
 
 	assert.Zero(t, owner.countObjects())
+}
+
+func TestCheckInAndSyncWorkWhileTheStoreHangs(t *testing.T) {
+	t.Parallel()
+	store := listenOnLoopback(t)
+	owner := createEventOnServer(t, startPrivateServer(t, map[string]string{"S3_ENDPOINT": "http://" + store.Addr().String()}))
+	var upload sync.WaitGroup
+	upload.Go(func() { assert.Equal(t, http.StatusServiceUnavailable, owner.sendCoverPhoto().status) })
+	unansweredConnection, err := store.Accept()
+	require.NoError(t, err)
+
+	owner.reportArrival(owner.addGuest(0))
+
+	assert.Equal(t, 1, owner.getChanges(0).CheckedInHeadcount)
+	assert.NoError(t, errors.Join(store.Close(), unansweredConnection.Close()))
+	upload.Wait()
 }

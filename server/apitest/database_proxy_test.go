@@ -50,7 +50,8 @@ func (p *databaseProxy) forwardConnection(client net.Conn, target *pgconn.Config
 	if !p.trackConnection(client) {
 		return
 	}
-	upstream, err := net.Dial(pgconn.NetworkAddress(target.Host, target.Port))
+	network, address := pgconn.NetworkAddress(target.Host, target.Port)
+	upstream, err := net.Dial(network, address)
 	if err != nil {
 		return
 	}

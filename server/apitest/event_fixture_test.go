@@ -7,9 +7,9 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"ropeline/server/dev/devserver"
 	"ropeline/server/internal/model"
 	"ropeline/server/internal/openapi"
 )
@@ -40,7 +40,12 @@ func buildEventInput() openapi.EventInput {
 // createEvent returns the owner's client for a new user's new event.
 func createEvent(t *testing.T) *eventClient {
 	t.Helper()
-	return signUp(t).createEvent(buildEventInput())
+	return createEventOnServer(t, sharedServer)
+}
+
+func createEventOnServer(t *testing.T, server *devserver.Server) *eventClient {
+	t.Helper()
+	return signUpOnServer(t, server, generateEmail()).createEvent(buildEventInput())
 }
 
 func createEventWithCapacity(t *testing.T, capacity int) *eventClient {
@@ -99,7 +104,29 @@ func (c *eventClient) setFullPlan() {
 	})
 }
 
-func (c *eventClient) writeAsSystem(work func(tx *gorm.DB) error) {
+func (c *eventClient) getChangesPage(since int64, limit int) changesPage {
 	c.t.Helper()
-	require.NoError(c.t, c.server.Dependencies.DB.WriteEventAsSystem(c.t.Context(), c.eventID, work))
+	path := c.getPath(fmt.Sprintf("/changes?since=%d&limit=%d", since, limit))
+	return decodeBody[changesPage](c.get(path).requireStatus(http.StatusOK))
+}
+
+func (c *apiClient) listEvents() []openapi.EventSummary {
+	c.t.Helper()
+	return decodeBody[openapi.EventSummaries](c.get("/events").requireStatus(http.StatusOK)).Events
+}
+
+func (c *eventClient) sendMainListCapacity(capacity *int) apiResponse {
+	return c.put(c.getPath("/lists/"+c.mainListID.String()), openapi.GuestListInput{Name: "Main list", Capacity: capacity})
+}
+
+func (c *eventClient) setMainListCapacity(capacity int) {
+	c.t.Helper()
+	c.sendMainListCapacity(&capacity).requireStatus(http.StatusOK)
+}
+
+func (c *eventClient) setEventCapacity(capacity int) {
+	c.t.Helper()
+	input := buildEventInput()
+	input.Capacity = capacity
+	c.put(c.getPath(""), input).requireStatus(http.StatusOK)
 }

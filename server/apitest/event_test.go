@@ -13,11 +13,6 @@ import (
 	"ropeline/server/internal/openapi"
 )
 
-func (c *apiClient) listEvents() []openapi.EventSummary {
-	c.t.Helper()
-	return decodeBody[openapi.EventSummaries](c.get("/events").requireStatus(http.StatusOK)).Events
-}
-
 func TestEventUpdateKeepsMoneyExact(t *testing.T) {
 	t.Parallel()
 	owner := createEvent(t)

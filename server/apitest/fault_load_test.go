@@ -20,10 +20,7 @@ import (
 	"ropeline/server/internal/openapi"
 )
 
-const (
-	loadDeviceCount = 4
-	retryInterval   = 20 * time.Millisecond
-)
+const loadDeviceCount = 4
 
 // loadedCluster is two servers whose devices check guests in without pause. owner uses the first server.
 type loadedCluster struct {
@@ -41,17 +38,18 @@ type loadDevice struct {
 	// serverURLs is reversed after each failure, as a load balancer would fail over.
 	serverURLs []string
 
-	acknowledgedCount atomic.Int64
-	acknowledgedIDs   []uuid.UUID
-	cursor            int64
-	arrivedCounts     map[uuid.UUID]int
+	acknowledgedCount  atomic.Int64
+	acknowledgedIDs    []uuid.UUID
+	cursor             int64
+	checkedInHeadcount int
+	arrivedCounts      map[uuid.UUID]int
 }
 
 func startLoadedCluster(t *testing.T) *loadedCluster {
 	t.Helper()
 	cluster := &loadedCluster{testCluster: newTestCluster(t)}
 	cluster.servers = [2]clusterServer{cluster.startServer(t.Context()), cluster.startServer(t.Context())}
-	cluster.owner = cluster.servers[0].createEvent(t)
+	cluster.owner = createEventOnServer(t, cluster.servers[0].Server)
 	cluster.owner.setFullPlan()
 
 	for index := range loadDeviceCount {
@@ -78,7 +76,7 @@ func (c *loadedCluster) waitForProgress() {
 	c.t.Helper()
 	for _, device := range c.devices {
 		targetCount := device.acknowledgedCount.Load() + 2
-		require.Eventually(c.t, func() bool { return c.isStopping.Load() || device.acknowledgedCount.Load() >= targetCount }, waitTimeout, retryInterval)
+		waitUntil(c.t, func() bool { return c.isStopping.Load() || device.acknowledgedCount.Load() >= targetCount })
 	}
 	if c.isStopping.Load() {
 		require.NoError(c.t, c.load.Wait())
@@ -101,15 +99,14 @@ func (c *loadedCluster) assertConvergence() {
 	for _, device := range c.devices {
 		require.NoError(c.t, device.pullChanges(c.t.Context()))
 		assert.Equal(c.t, expectedCounts, device.arrivedCounts)
+		assert.Equal(c.t, len(expectedCounts), device.checkedInHeadcount)
 	}
-	assert.Equal(c.t, len(expectedCounts), c.owner.getChanges(0).CheckedInHeadcount)
 }
 
 // admitGuest admits one person of a new party of two, so a doubled check-in would count two.
 func (d *loadDevice) admitGuest(ctx context.Context) error {
 	guest := d.door.buildGuestRow(1)
-	checkIn := openapi.CheckInCreateRow{ID: uuid.New(), GuestID: guest.ID, CheckedInAt: time.Now(), AdmittedCount: new(1)}
-	operations := []syncOperation{buildOperation("guests.create", guest), buildOperation("check_ins.create", checkIn)}
+	operations := []syncOperation{buildOperation("guests.create", guest), buildCountedCheckInOperation(guest.ID, time.Now(), new(1))}
 	body, err := json.Marshal(jsonObject{"event_id": d.door.eventID, "operations": operations})
 	if err != nil {
 		return err
@@ -139,7 +136,7 @@ func (d *loadDevice) pullChanges(ctx context.Context) error {
 				d.arrivedCounts[guest.ID] = guest.ArrivedCount
 			}
 		}
-		d.cursor, hasMore = page.Cursor, page.HasMore
+		d.cursor, d.checkedInHeadcount, hasMore = page.Cursor, page.CheckedInHeadcount, page.HasMore
 	}
 	return nil
 }

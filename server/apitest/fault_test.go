@@ -16,10 +16,9 @@ import (
 // queueInvitationMail returns the recipient's address.
 func (c *loadedCluster) queueInvitationMail() string {
 	c.t.Helper()
-	row := c.owner.buildGuestRow(0)
-	row.Contact = new(generateEmail())
-	c.owner.post(c.owner.getPath("/invitation-mailings"), jsonObject{"guest_id": c.owner.addGuestRow(row).ID}).requireStatus(http.StatusAccepted)
-	return *row.Contact
+	address := generateEmail()
+	c.owner.mailGuest(c.owner.addInvitee(address)).requireStatus(http.StatusAccepted)
+	return address
 }
 
 func (c *loadedCluster) assertMailArrivesOnce(address string) {
@@ -59,9 +58,7 @@ func TestAlertsAndMailArriveAfterRedisIsStoppedAndFlushed(t *testing.T) {
 	cluster.redis.Close()
 	cluster.assertConvergence()
 	address := cluster.queueInvitationMail()
-	artist := door.buildGuestRow(0)
-	artist.TierID = door.tierIDs["Artist"]
-	door.post(door.getPath("/check-ins"), jsonObject{"guest_id": door.addGuestRow(artist).ID, "over_capacity_confirmed": true}).requireStatus(http.StatusCreated)
+	door.reportArrival(door.addGuestInTier("Artist"))
 
 	cluster.redis.FlushAll()
 	require.NoError(t, cluster.redis.Restart())
@@ -75,14 +72,14 @@ func TestAlertsAndMailArriveAfterRedisIsStoppedAndFlushed(t *testing.T) {
 func TestNoticesCrossServersAgainAfterARedisOutage(t *testing.T) {
 	t.Parallel()
 	cluster := newTestCluster(t)
-	writer := cluster.startServer(t.Context()).createEvent(t)
+	writer := createEventOnServer(t, cluster.startServer(t.Context()).Server)
 	reader := writer.switchServer(cluster.startServer(t.Context()))
-	socket := reader.connectSocketWithRetry()
+	socket := reader.connectSocket()
 
 	cluster.redis.Close()
 	require.Equal(t, websocket.CloseTryAgainLater, socket.waitForCloseCode())
 	require.NoError(t, cluster.redis.Restart())
-	socket = reader.connectSocketWithRetry()
+	socket = reader.connectSocket()
 	writer.addGuest(0)
 
 	assert.Equal(t, writer.eventID, waitForMessage[openapi.EventChangedMessage](socket).EventID)
@@ -106,15 +103,16 @@ func TestUnreadSocketBlocksNoOtherDevice(t *testing.T) {
 	t.Parallel()
 	cluster := startLoadedCluster(t)
 	stalledUser := cluster.owner.addMember(openapi.RoleManager)
-	stalledUser.connectSocketWithRetry()
+	stalledUser.connectSocket()
 
 	// 8 MB exceeds the kernel's socket buffers, so the server's write blocks.
 	largeAlert := openapi.AlertMessage{Alert: openapi.Alert{EventName: strings.Repeat("a", 64<<10)}}
+	publisher := cluster.servers[1].Dependencies.Publisher
 	for range 128 {
-		require.NoError(t, cluster.servers[1].Dependencies.Publisher.PublishAlert(t.Context(), stalledUser.Profile.ID, largeAlert))
+		waitUntil(t, func() bool { return publisher.PublishAlert(t.Context(), stalledUser.Profile.ID, largeAlert) == nil })
 	}
 
-	waitForMessage[openapi.EventChangedMessage](cluster.owner.connectSocketWithRetry())
+	waitForMessage[openapi.EventChangedMessage](cluster.owner.connectSocket())
 	cluster.assertConvergence()
 }
 

@@ -45,7 +45,7 @@ func TestDeletingAPartyFreesItsHeadcount(t *testing.T) {
 	owner := createEventWithHeadcount(t, 21)
 	party := owner.addGuest(2)
 
-	owner.applyOperations(buildOperation("guests.delete", jsonObject{"id": party.ID}))
+	owner.applyOperations(buildDeleteOperation(party.ID))
 
 	owner.post(owner.getPath("/guests"), owner.buildGuestRow(2)).requireStatus(http.StatusCreated)
 }

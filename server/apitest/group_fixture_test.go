@@ -98,3 +98,8 @@ func (c groupClient) getGuestGroupID(guestID uuid.UUID) uuid.UUID {
 	}
 	return guest.ListID
 }
+
+func (c *eventClient) addList(name string) uuid.UUID {
+	c.t.Helper()
+	return groupClient{c, listKind}.addGroup(name)
+}

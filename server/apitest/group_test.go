@@ -71,11 +71,7 @@ func TestGroupDeletionMovesMoreGuestsThanOneBatch(t *testing.T) {
 
 		owner.deleteGroup(pressID, crewID)
 
-		var movedCount int64
-		owner.writeAsSystem(func(tx *gorm.DB) error {
-			return tx.Table("guests").Where(owner.guestField, crewID).Count(&movedCount).Error
-		})
-		assert.EqualValues(t, 1001, movedCount)
+		assert.Equal(t, 1001, owner.countRows("SELECT FROM guests WHERE "+owner.guestField+" = ?", crewID))
 	})
 }
 

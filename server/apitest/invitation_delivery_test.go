@@ -15,11 +15,10 @@ import (
 // queueDuringSMTPOutage returns after the guest's first attempt has failed. SMTP is still down.
 func queueDuringSMTPOutage(t *testing.T) (*eventClient, openapi.Guest) {
 	t.Helper()
-	owner := signUpOnServer(t, startServerWithSettings(t, map[string]string{}), generateEmail()).createEvent(buildEventInput())
+	owner := createEventDuringSMTPOutage(t)
 	guest := owner.addInvitee(generateEmail())
-	owner.server.Mailbox.IsUnavailable.Store(true)
 	owner.mailGuest(guest).requireStatus(http.StatusAccepted)
-	owner.waitUntilRowExists("SELECT FROM invitation_deliveries WHERE attempt_count = 1 AND due_at < now() + interval '1 minute'")
+	require.Error(t, owner.runMailJob())
 	return owner, guest
 }
 
@@ -36,6 +35,7 @@ func (c *eventClient) runMailJob() error {
 }
 
 func TestTemporarySMTPFailureIsRetried(t *testing.T) {
+	t.Parallel()
 	owner, guest := queueDuringSMTPOutage(t)
 	require.Equal(t, 1, owner.countInvitations(openapi.GuestInvitationStatusQueued))
 
@@ -47,11 +47,11 @@ func TestTemporarySMTPFailureIsRetried(t *testing.T) {
 }
 
 func TestInvitationFailsAfterSixRetriesAndCanBeQueuedAgain(t *testing.T) {
+	t.Parallel()
 	owner, _ := queueDuringSMTPOutage(t)
 
 	for range 6 {
-		// The job reports the outage, unless the server's own run took the delivery first.
-		_ = owner.runMailRetries()
+		require.Error(t, owner.runMailRetries())
 	}
 
 	owner.waitForEmptyMailQueue()
@@ -60,6 +60,7 @@ func TestInvitationFailsAfterSixRetriesAndCanBeQueuedAgain(t *testing.T) {
 }
 
 func TestQueuedInvitationIsCancelled(t *testing.T) {
+	t.Parallel()
 	changesByName := map[string]func(owner *eventClient, guest openapi.Guest){
 		"by a new address": func(owner *eventClient, guest openapi.Guest) {
 			owner.patch(owner.getGuestPath(guest.ID), jsonObject{"contact": generateEmail()}).requireStatus(http.StatusOK)
@@ -73,6 +74,7 @@ func TestQueuedInvitationIsCancelled(t *testing.T) {
 	}
 	for name, applyChange := range changesByName {
 		t.Run(name, func(t *testing.T) {
+			t.Parallel()
 			owner, guest := queueDuringSMTPOutage(t)
 
 			applyChange(owner, guest)
@@ -85,7 +87,8 @@ func TestQueuedInvitationIsCancelled(t *testing.T) {
 }
 
 func TestMailingSendsTwentyFiveInvitationsPerSMTPConnection(t *testing.T) {
-	owner := signUpOnServer(t, startServerWithSettings(t, map[string]string{}), generateEmail()).createEvent(buildEventInput())
+	t.Parallel()
+	owner := createEventOnServer(t, startPrivateServer(t, nil))
 	owner.setFullPlan()
 	for range 50 {
 		owner.addInvitee(generateEmail())

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -50,7 +49,7 @@ func (c *eventClient) countInvitations(status openapi.GuestInvitationStatus) (co
 
 func (c *eventClient) waitForEmptyMailQueue() {
 	c.t.Helper()
-	require.Eventually(c.t, func() bool { return c.countInvitations(openapi.GuestInvitationStatusQueued) == 0 }, waitTimeout, 50*time.Millisecond)
+	waitUntil(c.t, func() bool { return c.countInvitations(openapi.GuestInvitationStatusQueued) == 0 })
 }
 
 // receiveInvitation mails the guest and returns the newest message for their address.

@@ -49,10 +49,10 @@ func TestShutdownBeforeTheFirstAcceptEndsTheServer(t *testing.T) {
 func TestShutdownClosesIdleConnectionsAndSockets(t *testing.T) {
 	t.Parallel()
 	server := newTestCluster(t).startServer(t.Context())
-	owner := server.createEvent(t)
+	owner := createEventOnServer(t, server.Server)
 	unusedConnection := owner.dialConnection()
 	keepAliveConnection := owner.sendRequestHead(http.MethodHead, "/healthz", "Content-Length: 0")
-	socket := owner.connectSocketWithRetry()
+	socket := owner.connectSocket()
 
 	server.requestShutdown()
 
@@ -67,14 +67,14 @@ func TestShutdownClosesIdleConnectionsAndSockets(t *testing.T) {
 func TestShutdownFinishesARequestInProgress(t *testing.T) {
 	t.Parallel()
 	server := newTestCluster(t).startServer(t.Context())
-	owner := server.createEvent(t)
+	owner := createEventOnServer(t, server.Server)
 	guest := owner.addGuest(0)
 
 	var connection net.Conn
 	owner.writeAsSystem(func(*gorm.DB) error {
 		connection = owner.sendRequestHead(http.MethodDelete, owner.getGuestPath(guest.ID), "Content-Length: 0")
 		owner.waitUntilRowExists("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'")
-		socket := owner.connectSocketWithRetry()
+		socket := owner.connectSocket()
 		server.requestShutdown()
 		socket.waitForCloseCode()
 		return nil

@@ -10,10 +10,6 @@ import (
 	"ropeline/server/internal/openapi"
 )
 
-func (c *eventClient) sendMainListCapacity(capacity *int) apiResponse {
-	return c.put(c.getPath("/lists/"+c.mainListID.String()), openapi.GuestListInput{Name: "Main list", Capacity: capacity})
-}
-
 func TestListCapacityCannotExceedTheEventCapacity(t *testing.T) {
 	t.Parallel()
 	owner := createEventWithCapacity(t, 100)

@@ -4,6 +4,7 @@ package apitest
 import (
 	"context"
 	"log"
+	"os"
 	"testing"
 
 	"ropeline/server/dev/devserver"
@@ -15,7 +16,7 @@ var sharedServer *devserver.Server
 func TestMain(m *testing.M) {
 	devserver.ConfigureLogging()
 	var err error
-	sharedServer, err = devserver.Start(context.Background(), devserver.Options{ListenAddress: "127.0.0.1:0", IsTemporary: true})
+	sharedServer, err = startTemporaryServer(context.Background(), map[string]string{"REDIS_URL": os.Getenv("REDIS_URL")})
 	if err != nil {
 		log.Fatal(err)
 	}

@@ -9,7 +9,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/purge"
@@ -30,22 +29,6 @@ func (c *eventClient) deleteGuestsDaysAgo(dayCount int, guestIDs ...uuid.UUID) {
 	c.writeAsSystem(func(tx *gorm.DB) error {
 		return tx.Table("guests").Where("id IN ?", guestIDs).Update("deleted_at", time.Now().AddDate(0, 0, -dayCount)).Error
 	})
-}
-
-// findTablesContaining searches every column of every table for text.
-func (c *eventClient) findTablesContaining(text string) (matchingTables []string) {
-	c.t.Helper()
-	db := c.server.Dependencies.DB.AsSystem(c.t.Context())
-	tables, err := db.Migrator().GetTables()
-	require.NoError(c.t, err)
-	for _, table := range tables {
-		result := db.Exec("SELECT FROM ? AS candidate WHERE strpos(candidate::text, ?) > 0", clause.Table{Name: table}, text)
-		require.NoError(c.t, result.Error)
-		if result.RowsAffected > 0 {
-			matchingTables = append(matchingTables, table)
-		}
-	}
-	return matchingTables
 }
 
 // addArrivedArtist adds a party of three whose name, note and contact each contain marker.

@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"encoding/json"
+	"fmt"
 	"net/http"
 	"os/exec"
 	"path/filepath"
@@ -26,19 +27,15 @@ func buildReleaseBinary(t *testing.T) releaseBinary {
 	path := filepath.Join(t.TempDir(), "ropeline")
 	output, err := exec.CommandContext(t.Context(), "go", "build", "-o", path, "../cmd/ropeline").CombinedOutput()
 	require.NoError(t, err, "%s", output)
-	return releaseBinary{path: path, server: startServerWithSettings(t, map[string]string{})}
-}
-
-func (b releaseBinary) createEvent(t *testing.T) *eventClient {
-	t.Helper()
-	return signUpOnServer(t, b.server, generateEmail()).createEvent(buildEventInput())
+	return releaseBinary{path: path, server: startPrivateServer(t, nil)}
 }
 
 func (b releaseBinary) buildCommand(t *testing.T, arguments ...string) *exec.Cmd {
 	settings := b.server.Dependencies.Config
 	command := exec.CommandContext(t.Context(), b.path, arguments...)
 	command.Env = []string{
-		"LISTEN_ADDRESS=127.0.0.1:0", "PUBLIC_URL=" + settings.PublicURL, "JWT_SECRET=" + settings.JWTSecret,
+		"LISTEN_ADDRESS=127.0.0.1:0", "METRICS_ADDRESS=127.0.0.1:0", fmt.Sprint("DATABASE_MAX_CONNECTIONS=", privatePoolSize),
+		"PUBLIC_URL=" + settings.PublicURL, "JWT_SECRET=" + settings.JWTSecret,
 		"DATABASE_URL=" + settings.Database.URL, "BILLING_CONTACT=" + settings.Billing.Contact, "TRUSTED_PROXIES=",
 		"REDIS_URL=" + settings.Redis.URL, "REDIS_NAMESPACE=" + settings.Redis.Namespace,
 		"SMTP_URL=" + settings.Mail.URL, "MAIL_FROM=" + settings.Mail.FromAddress,
@@ -76,7 +73,7 @@ func TestReleaseBinary(t *testing.T) {
 	binary := buildReleaseBinary(t)
 
 	t.Run("serve refuses a fake receipt", func(t *testing.T) {
-		owner := binary.createEvent(t)
+		owner := createEventOnServer(t, binary.server)
 		owner.server = &devserver.Server{URL: binary.startServing(t)}
 
 		owner.sendFakeReceipt(uuid.NewString()).requireError(http.StatusUnprocessableEntity, openapi.ErrorCodeInvalidReceipt)
@@ -85,7 +82,7 @@ func TestReleaseBinary(t *testing.T) {
 	})
 
 	t.Run("confirm-upgrade lists only pending requests", func(t *testing.T) {
-		pending, free := binary.createEvent(t), binary.createEvent(t)
+		pending, free := createEventOnServer(t, binary.server), createEventOnServer(t, binary.server)
 		pending.requestUpgrade()
 
 		output := binary.runCommand(t, "confirm-upgrade")
@@ -95,7 +92,7 @@ func TestReleaseBinary(t *testing.T) {
 	})
 
 	t.Run("confirm-upgrade sets the full plan and notifies phones", func(t *testing.T) {
-		owner := binary.createEvent(t)
+		owner := createEventOnServer(t, binary.server)
 		socket := owner.connectSocket()
 
 		binary.runCommand(t, "confirm-upgrade", owner.eventID.String())
@@ -112,7 +109,7 @@ func TestReleaseBinary(t *testing.T) {
 	})
 
 	t.Run("rotate-sync-epochs replaces a member's epoch", func(t *testing.T) {
-		owner := binary.createEvent(t)
+		owner := createEventOnServer(t, binary.server)
 		previousEpoch := owner.getChanges(0).SyncEpoch
 
 		binary.runCommand(t, "rotate-sync-epochs")

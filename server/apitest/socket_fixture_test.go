@@ -11,8 +11,7 @@ import (
 	"ropeline/server/internal/openapi"
 )
 
-// waitTimeout bounds the wait for an asynchronous result. It is not a performance target.
-const waitTimeout = 30 * time.Second
+const closeUnauthorized = 4401
 
 type socketClient struct {
 	t          *testing.T
@@ -30,11 +29,14 @@ func (c *apiClient) dialSocket() socketClient {
 	return socketClient{t: c.t, connection: connection}
 }
 
-// connectSocket returns a socket whose subscription is active.
-func (c *apiClient) connectSocket() socketClient {
+// connectSocket redials until the ready message, since a server refuses sockets until it has subscribed to Redis.
+func (c *apiClient) connectSocket() (socket socketClient) {
 	c.t.Helper()
-	socket := c.dialSocket()
-	waitForMessage[openapi.ReadyMessage](socket)
+	waitUntil(c.t, func() bool {
+		socket = c.dialSocket()
+		_, _, err := socket.connection.ReadMessage()
+		return err == nil
+	})
 	return socket
 }
 
@@ -62,5 +64,30 @@ func (s socketClient) waitForCloseCode() int {
 			require.ErrorAs(s.t, err, &closeError)
 			return closeError.Code
 		}
+	}
+}
+
+func (s socketClient) readThroughFirstAlert() string {
+	s.t.Helper()
+	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(waitTimeout)))
+	var received strings.Builder
+	for !strings.Contains(received.String(), `"type":"`+string(openapi.AlertMessageTypeAlert)) {
+		_, message, err := s.connection.ReadMessage()
+		require.NoError(s.t, err)
+		received.Write(message)
+	}
+	return received.String()
+}
+
+func (s socketClient) readThroughClose() string {
+	s.t.Helper()
+	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(waitTimeout)))
+	var received strings.Builder
+	for {
+		_, message, err := s.connection.ReadMessage()
+		if err != nil {
+			return received.String()
+		}
+		received.Write(message)
 	}
 }

@@ -41,7 +41,7 @@ func TestSocketsPastTheNoticeRateAreStillNotified(t *testing.T) {
 func TestSocketClosesOnAnInvalidToken(t *testing.T) {
 	t.Parallel()
 
-	assert.Equal(t, 4401, newAnonymousClient(t).dialSocket().waitForCloseCode())
+	assert.Equal(t, closeUnauthorized, newAnonymousClient(t).dialSocket().waitForCloseCode())
 }
 
 func TestSocketAnnouncesOnlyTheUsersEvents(t *testing.T) {
@@ -66,8 +66,8 @@ func TestSocketClosesOnASecondClientMessage(t *testing.T) {
 
 func TestRedisOutageClosesSocketsWhileSyncKeepsWorking(t *testing.T) {
 	t.Parallel()
-	server := startServerWithSettings(t, map[string]string{})
-	owner := signUpOnServer(t, server, generateEmail()).createEvent(buildEventInput())
+	server := startPrivateServer(t, nil)
+	owner := createEventOnServer(t, server)
 	socket := owner.connectSocket()
 
 	server.Redis.SetError("simulated outage")

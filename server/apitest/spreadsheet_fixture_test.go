@@ -1,26 +1,10 @@
 package apitest
 
 import (
-	"bytes"
-	"mime/multipart"
 	"net/http"
-
-	"github.com/stretchr/testify/require"
 
 	"ropeline/server/internal/openapi"
 )
-
-func (c *apiClient) uploadFile(method, path string, content []byte) apiResponse {
-	c.t.Helper()
-	var body bytes.Buffer
-	writer := multipart.NewWriter(&body)
-	part, err := writer.CreateFormFile("file", "upload")
-	require.NoError(c.t, err)
-	_, err = part.Write(content)
-	require.NoError(c.t, err)
-	require.NoError(c.t, writer.Close())
-	return c.sendRequest(method, path, http.Header{"Content-Type": {writer.FormDataContentType()}}, &body)
-}
 
 func (c *eventClient) parseSpreadsheet(content []byte) apiResponse {
 	return c.uploadFile(http.MethodPost, c.getPath("/spreadsheets/parse"), content)

@@ -1,14 +1,29 @@
 package apitest
 
 import (
-	"fmt"
 	"net/http"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"ropeline/server/internal/openapi"
 )
+
+type syncOperation struct {
+	OpID      string    `json:"op_id"`
+	Kind      string    `json:"kind"`
+	Row       any       `json:"row"`
+	CreatedAt time.Time `json:"created_at"`
+}
+
+func buildOperation(kind string, row any) syncOperation {
+	return syncOperation{OpID: uuid.NewString(), Kind: kind, Row: row, CreatedAt: time.Now()}
+}
+
+func buildCheckInOperation(guestID uuid.UUID, checkedInAt time.Time) syncOperation {
+	return buildCountedCheckInOperation(guestID, checkedInAt, nil)
+}
 
 // buildCountedCheckInOperation admits the whole party when admittedCount is nil.
 func buildCountedCheckInOperation(guestID uuid.UUID, checkedInAt time.Time, admittedCount *int) syncOperation {
@@ -35,8 +50,16 @@ func listResultStatuses(reply openapi.SyncReply) (statuses []int) {
 	return statuses
 }
 
-func (c *eventClient) getChangesPage(since int64, limit int) changesPage {
+func (c *eventClient) syncOperations(operations ...syncOperation) openapi.SyncReply {
 	c.t.Helper()
-	path := c.getPath(fmt.Sprintf("/changes?since=%d&limit=%d", since, limit))
-	return decodeBody[changesPage](c.get(path).requireStatus(http.StatusOK))
+	request := jsonObject{"event_id": c.eventID, "operations": operations}
+	return decodeBody[openapi.SyncReply](c.post("/sync", request).requireStatus(http.StatusOK))
+}
+
+// applyOperations syncs operations and requires that the server accepts each one.
+func (c *eventClient) applyOperations(operations ...syncOperation) {
+	c.t.Helper()
+	for _, result := range c.syncOperations(operations...).Results {
+		require.Nil(c.t, result.Error)
+	}
 }

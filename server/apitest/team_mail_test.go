@@ -19,16 +19,6 @@ func (c *eventClient) waitForJoinMailStatus(membershipID uuid.UUID) openapi.Team
 	return *c.listTeamMembers()[1].MailStatus
 }
 
-// inviteUserDuringSMTPOutage also disables Redis, so that the mail job runs only in retryJoinMail.
-func inviteUserDuringSMTPOutage(t *testing.T) (*eventClient, inviteeClient) {
-	t.Helper()
-	server := startServerWithSettings(t, map[string]string{})
-	server.Redis.SetError("unavailable")
-	server.Mailbox.IsUnavailable.Store(true)
-	owner := signUpOnServer(t, server, generateEmail()).createEvent(buildEventInput())
-	return owner, owner.inviteUser()
-}
-
 func (c *eventClient) retryJoinMail() {
 	c.t.Helper()
 	c.executeAsSystem("UPDATE join_codes SET mail_due_at = now()")
@@ -80,7 +70,8 @@ func TestAnEmailReceivesFiveJoinCodesAnHourFromAllOwners(t *testing.T) {
 
 func TestJoinMailIsSentAfterAnSMTPOutage(t *testing.T) {
 	t.Parallel()
-	owner, invitee := inviteUserDuringSMTPOutage(t)
+	owner := createEventDuringSMTPOutage(t)
+	invitee := owner.inviteUser()
 	owner.retryJoinMail()
 
 	owner.server.Mailbox.IsUnavailable.Store(false)
@@ -91,7 +82,8 @@ func TestJoinMailIsSentAfterAnSMTPOutage(t *testing.T) {
 
 func TestJoinMailFailsAfterSixAttempts(t *testing.T) {
 	t.Parallel()
-	owner, invitee := inviteUserDuringSMTPOutage(t)
+	owner := createEventDuringSMTPOutage(t)
+	invitee := owner.inviteUser()
 
 	for range 6 {
 		owner.retryJoinMail()

@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"gorm.io/gorm"
 
-	"ropeline/server/internal/model"
 	"ropeline/server/internal/openapi"
 	"ropeline/server/internal/team"
 )
@@ -76,16 +75,13 @@ func TestSavingTheSameListsInAnotherOrderKeepsTheSyncEpoch(t *testing.T) {
 	t.Parallel()
 	owner := createEvent(t)
 	promoter := owner.addMember(openapi.RolePromoter)
-	list := model.GuestList{EventID: owner.eventID, ID: uuid.New(), Name: "Press"}
-	owner.writeAsSystem(func(tx *gorm.DB) error {
-		return tx.Exec("INSERT INTO guest_lists (event_id, id, name, created_by) VALUES (?, ?, ?, ?)", list.EventID, list.ID, list.Name, owner.Profile.ID).Error
-	})
+	pressID := owner.addList("Press")
 	saveLists := func(listIDs ...uuid.UUID) uuid.UUID {
 		owner.put(promoter.getMembershipPath(""), jsonObject{"role": "promoter", "list_ids": listIDs}).requireStatus(http.StatusOK)
 		return promoter.getChanges(0).SyncEpoch
 	}
 
-	assert.Equal(t, saveLists(owner.mainListID, list.ID), saveLists(list.ID, owner.mainListID))
+	assert.Equal(t, saveLists(owner.mainListID, pressID), saveLists(pressID, owner.mainListID))
 }
 
 func TestOnlyAPromoterKeepsLists(t *testing.T) {

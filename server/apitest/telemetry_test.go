@@ -37,7 +37,7 @@ func captureLog(t *testing.T) (readLog func() string) {
 func TestFailureIsLoggedWithTheRequestIDOfItsResponse(t *testing.T) {
 	readLog := captureLog(t)
 	cluster := newTestCluster(t)
-	owner := cluster.startServer(t.Context()).createEvent(t)
+	owner := createEventOnServer(t, cluster.startServer(t.Context()).Server)
 	cluster.proxy.cutConnections()
 
 	requestID := owner.get("/events").header.Get("X-Request-Id")

@@ -10,12 +10,14 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/caarlos0/env/v11"
+
 	"ropeline/server/dev/devserver"
 	"ropeline/server/dev/seed"
 )
 
 func main() {
-	var options devserver.Options
+	options := devserver.Options{Environment: env.ToMap(os.Environ())}
 	flag.StringVar(&options.ListenAddress, "address", ":8080", "address to listen on")
 	flag.BoolVar(&options.IsTemporary, "temporary", false, "use a new database, and drop it on exit")
 	shouldSeed := flag.Bool("seed", true, "create the sample accounts and events unless they exist")

@@ -5,14 +5,12 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"maps"
 	"net"
 	"net/http/httptest"
 	"os"
 	"path/filepath"
 	"slices"
 
-	"github.com/caarlos0/env/v11"
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/cors"
 
@@ -28,7 +26,7 @@ type Options struct {
 	ListenAddress string
 	// IsTemporary uses a new database and object directory, which Close deletes.
 	IsTemporary bool
-	// Environment overrides the process's environment variables and the development defaults.
+	// Environment overrides the development defaults. The process's variables supply DATABASE_URL only.
 	Environment map[string]string
 }
 
@@ -123,11 +121,8 @@ func (s *Server) startStandIns(objectDirectory string) (err error) {
 
 // buildEnvironment gives each variable that is unset or empty its development default.
 func (s *Server) buildEnvironment(database Database, overrides map[string]string) map[string]string {
-	environment := env.ToMap(os.Environ())
-	environment["DATABASE_URL"] = database.URL
-	maps.Copy(environment, overrides)
 
-	defaults := map[string]string{
+	environment := map[string]string{
 		"PUBLIC_URL":           s.URL,
 		"JWT_SECRET":           "development-secret-never-use-in-production",
 		"BCRYPT_COST":          "4",
@@ -147,11 +142,12 @@ func (s *Server) buildEnvironment(database Database, overrides map[string]string
 		// They also send the load of many devices as one user.
 		"USER_REQUESTS_PER_MINUTE": "100000000",
 	}
-	for name, value := range defaults {
-		if environment[name] == "" {
+	for name, value := range overrides {
+		if value != "" {
 			environment[name] = value
 		}
 	}
+	environment["DATABASE_URL"] = database.URL
 	return environment
 }
 

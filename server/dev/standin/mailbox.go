@@ -74,7 +74,7 @@ func (s *mailSession) Reset()                               { s.recipients = nil
 func (s *mailSession) Logout() error                        { return nil }
 
 func (s *mailSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
-	if strings.HasSuffix(recipient, ".invalid") {
+	if strings.HasSuffix(strings.ToLower(recipient), ".invalid") {
 		return &smtp.SMTPError{Code: 550, Message: "mailbox does not exist"}
 	}
 	s.recipients = append(s.recipients, recipient)
