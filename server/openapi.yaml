@@ -728,7 +728,9 @@ paths:
       parameters:
         - name: sheet
           in: query
-          description: The name of an XLSX sheet. By default, the first visible sheet that has cells.
+          description: >-
+            The name of an XLSX sheet. The default skips title sheets: it is the first visible sheet
+            with more than three rows, or else the one with the most rows.
           schema: {type: string, maxLength: 255}
           x-go-type-skip-optional-pointer: true
           x-oapi-codegen-extra-tags: {validate: 'max=255,nonul,utf8'}
