@@ -23,12 +23,12 @@ func TestSocketAnnouncesAnotherMembersChange(t *testing.T) {
 
 func TestSocketsPastTheNoticeRateAreStillNotified(t *testing.T) {
 	t.Parallel()
-	server := startServerWithSettings(t, map[string]string{"NOTICES_PER_SECOND": "20"})
-	owner := signUpOnServer(t, server, generateEmail()).createEvent(buildEventInput())
+	server := startPrivateServer(t, map[string]string{"NOTICES_PER_SECOND": "20"})
+	owner := createEventOnServer(t, server)
 	// The first 100 notices are the limiter's burst.
 	sockets := make([]socketClient, 110)
 	for index := range sockets {
-		sockets[index] = owner.connectSocketWithRetry()
+		sockets[index] = owner.connectSocket()
 	}
 
 	owner.addGuest(0)
