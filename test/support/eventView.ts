@@ -60,15 +60,15 @@ export function buildGuest(fields: Partial<Guest> = {}): Guest {
   });
 }
 
-/** The view of the user `maya`, built by the sync engine's own projection. */
-export function buildView({
+/** The first page of changes that the user `maya` receives. */
+export function buildChangesPage({
   guests = [],
   event,
   role = 'owner',
   listCapacity = null,
   isDownloadComplete = true,
-}: ViewOptions = {}): EventView {
-  const page = {
+}: ViewOptions = {}) {
+  return {
     cursor: 1,
     has_more: !isDownloadComplete,
     sync_epoch: 'epoch',
@@ -87,7 +87,12 @@ export function buildView({
       event: {
         id: 'event',
         name: 'Ember Nights',
+        venue: 'The Foundry',
+        starts_at: '2027-01-08T20:00:00Z',
+        ends_at: '2027-01-09T02:00:00Z',
         time_zone: 'Europe/Berlin',
+        currency: 'EUR',
+        cover_id: null,
         capacity: 100,
         plan: 'free',
         ...event,
@@ -108,6 +113,11 @@ export function buildView({
       ],
     },
   } as Schemas['Changes'];
+}
+
+/** The view of the user `maya`, built by the sync engine's own projection. */
+export function buildView(options?: ViewOptions): EventView {
+  const page = buildChangesPage(options);
   const projection = new Projection(Replica.createFromPage('', page), 'maya');
   projection.updateGuests(projection.replica.guests.getGuestIds(), []);
   return projection.getView();
