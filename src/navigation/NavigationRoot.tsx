@@ -10,6 +10,7 @@ import {PaperProvider} from 'react-native-paper';
 import {createApiClient} from '../api/client';
 import {UndoProvider} from '../components/checkIn/UndoProvider';
 import {ConfirmationProvider} from '../components/Confirmation';
+import {CrashBoundary} from '../components/CrashBoundary';
 import {ToastHost} from '../components/Toast';
 import {useAppTheme} from '../constants/theme';
 import {ServerProvider} from '../context/ServerProvider';
@@ -61,17 +62,20 @@ function SessionScreens() {
   );
 }
 
+/** Its boundary catches errors in sheets and dialogs. The sync engine runs above it. */
 function ThemedContainer({children}: PropsWithChildren) {
   const {colors, dark} = useAppTheme();
   const baseTheme = dark ? DarkTheme : DefaultTheme;
   return (
-    <NavigationContainer
-      theme={{
-        ...baseTheme,
-        colors: {...baseTheme.colors, background: colors.background},
-      }}>
-      <ConfirmationProvider>{children}</ConfirmationProvider>
-    </NavigationContainer>
+    <CrashBoundary>
+      <NavigationContainer
+        theme={{
+          ...baseTheme,
+          colors: {...baseTheme.colors, background: colors.background},
+        }}>
+        <ConfirmationProvider>{children}</ConfirmationProvider>
+      </NavigationContainer>
+    </CrashBoundary>
   );
 }
 

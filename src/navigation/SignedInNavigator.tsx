@@ -1,3 +1,5 @@
+import type {PropsWithChildren} from 'react';
+import {CrashBoundary} from '../components/CrashBoundary';
 import {CoverPhotoScreen} from '../screens/CoverPhoto/CoverPhotoScreen';
 import {EventFormScreen} from '../screens/EventForm/EventFormScreen';
 import {ActivityScreen} from '../screens/Activity/ActivityScreen';
@@ -28,7 +30,9 @@ import {SCREEN_OPTIONS, Stack} from './stack';
 
 export function SignedInNavigator() {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}>
       <Stack.Screen name="Events" component={EventsScreen} />
       <Stack.Screen name="EventHome" component={EventHomeScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
@@ -56,5 +60,19 @@ export function SignedInNavigator() {
       <Stack.Screen name="ListForm" component={ListFormScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />
     </Stack.Navigator>
+  );
+}
+
+/** An error in one screen leaves the rest of the stack, and the undo bar, as they are. */
+function renderScreenLayout({
+  navigation,
+  route,
+  children,
+}: PropsWithChildren<{navigation: {goBack(): void}; route: {name: string}}>) {
+  return (
+    <CrashBoundary
+      onBack={route.name === 'Events' ? undefined : navigation.goBack}>
+      {children}
+    </CrashBoundary>
   );
 }
