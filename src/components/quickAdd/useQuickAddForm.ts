@@ -37,11 +37,14 @@ export function useQuickAddForm({
   const announceCheckIn = useAnnounceCheckIn();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
+  // A last letter and Enter, or two taps, can arrive before the next render.
+  const latestTextRef = useRef(initialText);
   const [error, setError] = useState<string>();
   const [successMessage, setSuccessMessage] = useState<string>();
   const parsedLine = parseGuestLine(text);
 
   function replaceText(nextText: string) {
+    latestTextRef.current = nextText;
     setText(nextText);
     setError(undefined);
     setSuccessMessage(undefined);
@@ -49,7 +52,7 @@ export function useQuickAddForm({
   }
 
   function changeText(nextText: string) {
-    const change = classifyTextChange(text, nextText);
+    const change = classifyTextChange(latestTextRef.current, nextText);
     if (change === 'submit') {
       addGuest({isCheckingIn: false});
     } else if (change === 'paste_lines' && onPasteLines) {
@@ -67,13 +70,17 @@ export function useQuickAddForm({
   }
 
   async function addGuest({isCheckingIn}: {isCheckingIn: boolean}) {
-    if (hasMultipleLines(text)) {
+    const submittedText = latestTextRef.current;
+    if (hasMultipleLines(submittedText)) {
       return setError('Add one guest at a time');
     }
-    if (!parsedLine.isValid) {
-      return setError(text.trim() === '' ? 'Enter a name' : parsedLine.cause);
+    const line = parseGuestLine(submittedText);
+    if (!line.isValid) {
+      return setError(
+        submittedText.trim() === '' ? 'Enter a name' : line.cause,
+      );
     }
-    const guest = {...parsedLine.guest, list_id: listId, tier_id: tierId};
+    const guest = {...line.guest, list_id: listId, tier_id: tierId};
     const headcount = getHeadcount(guest);
     const isAllowed = await confirmIncrease({
       listId,
@@ -81,7 +88,8 @@ export function useQuickAddForm({
       eventDelta: headcount,
       isCheckingIn,
     });
-    if (!isAllowed) {
+    // Different text means that an earlier call has added this guest.
+    if (!isAllowed || latestTextRef.current !== submittedText) {
       return;
     }
 
