@@ -11,6 +11,8 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_STYLE} from '../constants/layout';
 import {useAppTheme} from '../constants/theme';
+import {useFocusedInputScroll} from '../hooks/useFocusedInputScroll';
+import {useInheritedKeyboardHeight} from '../hooks/useInheritedKeyboardHeight';
 import {useRefreshControlProps} from '../hooks/useRefreshControlProps';
 import {BottomBar} from './BottomBar';
 import {ScreenHeader} from './ScreenHeader';
@@ -25,6 +27,7 @@ export function ScreenFrame({
 }: PropsWithChildren<{hasDarkTop?: boolean}>) {
   const {colors, dark} = useAppTheme();
   const isFocused = useIsFocused();
+  const marginBottom = useInheritedKeyboardHeight();
   // The app is edge-to-edge, so the keyboard resizes the window on neither platform.
   return (
     <KeyboardAvoidingView
@@ -35,7 +38,7 @@ export function ScreenFrame({
           barStyle={dark || hasDarkTop ? 'light-content' : 'dark-content'}
         />
       )}
-      <View style={styles.fill}>{children}</View>
+      <View style={[styles.fill, {marginBottom}]}>{children}</View>
     </KeyboardAvoidingView>
   );
 }
@@ -57,8 +60,10 @@ export function ScrollContent({
 }: PropsWithChildren<ScrollContentProps>) {
   const insets = useSafeAreaInsets();
   const refreshControlProps = useRefreshControlProps(onRefresh);
+  const scrollProps = useFocusedInputScroll();
   return (
     <ScrollView
+      {...scrollProps}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
       contentContainerStyle={[

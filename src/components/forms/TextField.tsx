@@ -1,16 +1,14 @@
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import type {LucideIcon} from 'lucide-react-native';
 import {useState} from 'react';
-import type {ComponentType, ReactNode, Ref} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
-import type {TextInputProps} from 'react-native';
 import {useAppTheme} from '../../constants/theme';
 import {FONTS, MAX_FONT_SCALE} from '../../constants/typography';
 import {Icon} from '../Icon';
+import {SheetTextInput} from '../sheets/SheetTextInput';
+import type {InputProps} from '../sheets/SheetTextInput';
 import {Field, useFieldBoxStyle} from './Field';
 import type {FieldProps} from './Field';
-
-type InputProps = TextInputProps & {ref?: Ref<TextInput>};
 
 export interface TextFieldProps
   extends FieldProps, Omit<InputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -40,9 +38,7 @@ export function TextField({
   const {colors, dark} = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({hasError: Boolean(error), isFocused});
-  const Input = (
-    isInSheet ? BottomSheetTextInput : TextInput
-  ) as ComponentType<InputProps>;
+  const Input = isInSheet ? SheetTextInput : TextInput;
   return (
     <Field {...{label, isLabelHidden, isOptional, hint, error}}>
       <View style={boxStyle}>
