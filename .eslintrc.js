@@ -30,6 +30,32 @@ const REACT_AND_IO = {
   message: 'src/domain imports no React and does no I/O.',
 };
 
+// Jest and the browser preview have these APIs, so no test would catch a use.
+const HERMES_MESSAGE = 'Hermes lacks this API, or implements only part of it.';
+const MISSING_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'Iterator',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+  'URLSearchParams',
+].map(name => ({name, message: HERMES_MESSAGE}));
+const MISSING_MEMBERS = [
+  '[property.name=/^(toSorted|groupBy|fromAsync|toBase64|fromBase64|formatToParts|throwIfAborted)$/]',
+  "[object.name='AbortSignal']",
+  "[object.name='RegExp'][property.name='escape']",
+  "[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+  // Iterator helpers, as in `map.values().filter(...)`.
+  "[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!='next']",
+  "[object.callee.property.name='matchAll']",
+  // These valibot actions use Intl.Segmenter or URL.
+  "[object.name='v'][property.name=/([gG]raphemes|[wW]ords|^url)$/]",
+].map(attributes => ({
+  selector: `MemberExpression${attributes}`,
+  message: HERMES_MESSAGE,
+}));
+
 function restrictImports(files, ...patterns) {
   return {
     files,
@@ -55,15 +81,22 @@ module.exports = {
     {
       files: ['App.tsx', 'src/**'],
       rules: {
-        'no-restricted-globals': ['error', 'document', 'window'],
+        'no-restricted-globals': [
+          'error',
+          'document',
+          'window',
+          ...MISSING_GLOBALS,
+        ],
         'no-restricted-syntax': [
           'error',
           {
             selector: "Literal[value='web'], Property[key.name='web']",
             message: 'Release code must not branch on the web platform.',
           },
+          ...MISSING_MEMBERS,
         ],
         'react-native/no-color-literals': 'error',
+        'react-native/no-raw-text': ['error', {skip: ['AppText']}],
       },
     },
     {
