@@ -10,6 +10,7 @@ import {useIsTapGuardActive} from '../hooks/useIsTapGuardActive';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Card} from './Card';
+import {ModalBackground} from './ModalBackground';
 
 export interface ConfirmationOptions {
   title: string;
@@ -55,7 +56,9 @@ export function ConfirmationProvider({children}: PropsWithChildren) {
   return (
     <Provider value={setRequest}>
       <Portal.Host>
-        {children}
+        <ModalBackground isCovered={request !== null}>
+          {children}
+        </ModalBackground>
         {request && (
           <Portal theme={request.theme.dark ? request.theme : appTheme}>
             <ConfirmationDialog {...request} onAnswer={answerRequest} />

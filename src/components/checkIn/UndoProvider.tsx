@@ -1,9 +1,9 @@
 import {useCallback, useState} from 'react';
 import type {PropsWithChildren} from 'react';
-import {Portal} from 'react-native-paper';
 import {createRequiredContext} from '../../context/createRequiredContext';
 import {useServices} from '../../context/services';
 import type {CheckInReference} from '../../sync/types';
+import {SheetHost} from '../sheets/SheetHost';
 import {UndoBar} from './UndoBar';
 import type {UndoEntry} from './UndoBar';
 
@@ -48,7 +48,7 @@ export function UndoProvider({children}: PropsWithChildren) {
   // Sheets render into this host, below the bar. Dialogs use an outer host.
   return (
     <Provider value={pushEntry}>
-      <Portal.Host>{children}</Portal.Host>
+      <SheetHost>{children}</SheetHost>
       {latestEntry && (
         <UndoBar
           key={latestEntry.reference.checkInId}

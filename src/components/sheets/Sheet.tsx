@@ -2,7 +2,10 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import type {BottomSheetBackdropProps} from '@gorhom/bottom-sheet';
+import type {
+  BottomSheetBackdropProps,
+  BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import {
   NavigationContext,
   NavigationRouteContext,
@@ -19,6 +22,7 @@ import {useBackButton} from '../../hooks/useBackButton';
 import {useBottomOverlay} from '../../hooks/useBottomOverlay';
 import {useBottomPadding} from '../../hooks/useBottomPadding';
 import {AppText} from '../AppText';
+import {SheetLayer} from './SheetHost';
 
 const HANDLE_HEIGHT = 24;
 
@@ -41,7 +45,9 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
     <Portal>
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
-          <SheetOverlay {...props} />
+          <SheetLayer>
+            <SheetOverlay {...props} />
+          </SheetLayer>
         </NavigationRouteContext>
       </NavigationContext>
     </Portal>
@@ -66,6 +72,7 @@ function SheetOverlay({
       topInset={insets.top + SPACING.gap}
       onClose={onClose}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
       backgroundStyle={[styles.background, {backgroundColor: colors.surface}]}
       handleIndicatorStyle={[styles.handle, {backgroundColor: colors.outline}]}>
       <BottomSheetScrollView keyboardShouldPersistTaps="always">
@@ -86,6 +93,11 @@ function SheetOverlay({
   );
 }
 
+/** The library's own is announced as an adjustable control named "Bottom Sheet". */
+function Background({style}: BottomSheetBackgroundProps) {
+  return <View style={style} />;
+}
+
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
@@ -101,6 +113,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 
 const styles = StyleSheet.create({
   background: {
+    pointerEvents: 'none',
     borderRadius: 0,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

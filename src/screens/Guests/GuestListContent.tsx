@@ -11,6 +11,7 @@ import {SearchField} from '../../components/forms/SearchField';
 import {GuestRowList} from '../../components/GuestRowList';
 import {FreeLimitNotice} from '../../components/headcount/FreeLimitNotice';
 import {ListFullNotice} from '../../components/headcount/ListFullNotice';
+import {ModalBackground} from '../../components/ModalBackground';
 import {ScreenFrame} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {Skeleton} from '../../components/Skeleton';
@@ -39,7 +40,7 @@ export function GuestListContent({
   const {details} = view;
   const eventId = details.event.id;
   const navigation = useNavigation();
-  const {requestCheckIn, popup} = useCheckInFlow(view);
+  const {requestCheckIn, result, popup} = useCheckInFlow(view);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(initialFilter);
   const sections = useGuestSections(view.guests, filter, query);
@@ -94,20 +95,22 @@ export function GuestListContent({
 
   return (
     <ScreenFrame>
-      <ScreenHeader
-        title={list?.name ?? 'All guests'}
-        action={list && <GuestListMenu details={details} list={list} />}
-      />
-      <GuestRowList
-        view={view}
-        flow={{openGuest, requestCheckIn}}
-        sections={sections}
-        detail={list ? 'rsvp' : 'list'}
-        filterKey={JSON.stringify(filter)}
-        header={header}
-        emptyState={view.download ? <Skeleton /> : emptyState}
-      />
-      <GuestListBottomBar view={view} listId={list?.id} />
+      <ModalBackground isCovered={result !== null}>
+        <ScreenHeader
+          title={list?.name ?? 'All guests'}
+          action={list && <GuestListMenu details={details} list={list} />}
+        />
+        <GuestRowList
+          view={view}
+          flow={{openGuest, requestCheckIn}}
+          sections={sections}
+          detail={list ? 'rsvp' : 'list'}
+          filterKey={JSON.stringify(filter)}
+          header={header}
+          emptyState={view.download ? <Skeleton /> : emptyState}
+        />
+        <GuestListBottomBar view={view} listId={list?.id} />
+      </ModalBackground>
       {popup}
     </ScreenFrame>
   );

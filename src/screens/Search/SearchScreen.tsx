@@ -8,6 +8,7 @@ import {EventGate} from '../../components/EventGate';
 import {Column} from '../../components/Flex';
 import {SearchField} from '../../components/forms/SearchField';
 import {IconButton} from '../../components/IconButton';
+import {ModalBackground} from '../../components/ModalBackground';
 import {QuickAddSheet} from '../../components/quickAdd/QuickAddSheet';
 import {ScreenFrame} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -79,38 +80,44 @@ function Search({view}: {view: EventView}) {
 
   return (
     <ScreenFrame>
-      <ScreenHeader
-        title={TITLE}
-        action={
-          hasPermission(membership.role, 'check_in') && (
-            <IconButton
-              icon={ScanLine}
-              label="Scan"
-              onPress={() =>
-                navigation.navigate('Scanner', {eventId: event.id}, {pop: true})
-              }
-            />
-          )
-        }
-      />
-      <Column style={styles.controls}>
-        <SearchField
-          ref={inputRef}
-          label="Name or invite code"
-          autoFocus
-          submitBehavior="submit"
-          value={query}
-          onChangeText={setQuery}
-          onSubmitEditing={({nativeEvent}) => submitQuery(nativeEvent.text)}
+      <ModalBackground isCovered={isPopupOpen}>
+        <ScreenHeader
+          title={TITLE}
+          action={
+            hasPermission(membership.role, 'check_in') && (
+              <IconButton
+                icon={ScanLine}
+                label="Scan"
+                onPress={() =>
+                  navigation.navigate(
+                    'Scanner',
+                    {eventId: event.id},
+                    {pop: true},
+                  )
+                }
+              />
+            )
+          }
         />
-        <SyncBanner view={view} />
-      </Column>
-      <SearchResults
-        view={view}
-        flow={flow}
-        query={deferredQuery}
-        onQuickAdd={() => setIsQuickAddOpen(true)}
-      />
+        <Column style={styles.controls}>
+          <SearchField
+            ref={inputRef}
+            label="Name or invite code"
+            autoFocus
+            submitBehavior="submit"
+            value={query}
+            onChangeText={setQuery}
+            onSubmitEditing={({nativeEvent}) => submitQuery(nativeEvent.text)}
+          />
+          <SyncBanner view={view} />
+        </Column>
+        <SearchResults
+          view={view}
+          flow={flow}
+          query={deferredQuery}
+          onQuickAdd={() => setIsQuickAddOpen(true)}
+        />
+      </ModalBackground>
       {isQuickAddOpen && (
         <QuickAddSheet
           view={view}
