@@ -1,3 +1,4 @@
+import moment from 'moment';
 import {createEvent, createUser, signInSampleUser} from '../support/server';
 import {expect, test} from '../support/test';
 import {captureScreen} from './captureScreen';
@@ -64,4 +65,24 @@ test('home while loading, after a failure, and without access', async ({
   await event.owner.api.delete(event.path);
   await expect(phone.getText('You no longer have access')).toBeVisible();
   await captureScreen(phone, 'event-home/no-access');
+});
+
+test('home of a new event, then with its first guest', async ({openPhone}) => {
+  const event = await createEvent({
+    starts_at: moment().add(9, 'days').toISOString(),
+    ends_at: moment().add({days: 9, hours: 6}).toISOString(),
+  });
+  const phone = await openPhone({user: event.owner, event});
+  await expect(phone.getText('Add your first guest')).toBeVisible();
+  await captureScreen(phone, 'event-home/empty');
+
+  await event.addList('Press');
+  await event.addGuest();
+  await expect(phone.getText('RSVPs')).toBeVisible();
+  await captureScreen(phone, 'event-home/before-doors');
+
+  await phone.tapButton('Email invitations');
+  await captureScreen(phone, 'event-home/invitation-lists');
+  await phone.selectOption('Main list');
+  await expect(phone.getText('No email addresses yet')).toBeVisible();
 });

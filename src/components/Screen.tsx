@@ -50,12 +50,14 @@ interface ScrollContentProps {
   onRefresh?(): Promise<unknown>;
   /** Without a bar, the content itself keeps clear of the home indicator. */
   hasBottomBar?: boolean;
+  onScroll?(offset: number): void;
 }
 
 export function ScrollContent({
   top,
   onRefresh,
   hasBottomBar,
+  onScroll,
   children,
 }: PropsWithChildren<ScrollContentProps>) {
   const insets = useSafeAreaInsets();
@@ -64,6 +66,10 @@ export function ScrollContent({
   return (
     <ScrollView
       {...scrollProps}
+      onScroll={event => {
+        scrollProps.onScroll(event);
+        onScroll?.(event.nativeEvent.contentOffset.y);
+      }}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
       contentContainerStyle={[

@@ -1,3 +1,4 @@
+import {useSharedValue} from 'react-native-reanimated';
 import {EventGate} from '../../components/EventGate';
 import {ScreenFrame, ScrollContent} from '../../components/Screen';
 import {SyncBanner} from '../../components/sync/SyncBanner';
@@ -10,9 +11,11 @@ import type {EventView} from '../../types/eventView';
 import {CapacityCard} from './CapacityCard';
 import {DoorActions} from './DoorActions';
 import {EventHeader} from './EventHeader';
+import {EventToolbar} from './EventToolbar';
 import {ListSection} from './ListSection';
 import {ManagementTiles} from './ManagementTiles';
 import {RsvpSection} from './RsvpSection';
+import {SetupSection} from './SetupSection';
 
 export function EventHomeScreen({route}: ScreenProps<'EventHome'>) {
   return (
@@ -24,20 +27,27 @@ export function EventHomeScreen({route}: ScreenProps<'EventHome'>) {
 
 function EventHome({view}: {view: EventView}) {
   const engine = useSyncEngine();
+  const scrollOffset = useSharedValue(0);
   const {event, membership} = view.details;
   const isBeforeDoors = getEventPhase(event, useCurrentTime()) === 'upcoming';
+  const isEmpty = view.counts.listedCount === 0 && !view.download;
   return (
     <ScreenFrame hasDarkTop>
+      <EventToolbar details={view.details} scrollOffset={scrollOffset} />
       <ScrollContent
         hasBottomBar
         onRefresh={() => engine.refreshEvent(event.id)}
-        top={<EventHeader details={view.details} />}>
+        onScroll={offset => scrollOffset.set(offset)}
+        top={<EventHeader event={event} />}>
         <CapacityCard view={view} />
         <SyncBanner view={view} />
+        {isEmpty && hasPermission(membership.role, 'edit_event') && (
+          <SetupSection eventId={event.id} />
+        )}
         {hasPermission(membership.role, 'view_reports') && (
           <ManagementTiles details={view.details} />
         )}
-        {isBeforeDoors && <RsvpSection view={view} />}
+        {isBeforeDoors && !isEmpty && <RsvpSection view={view} />}
         <ListSection view={view} />
       </ScrollContent>
       <DoorActions view={view} />

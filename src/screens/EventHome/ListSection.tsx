@@ -6,6 +6,7 @@ import {Badge} from '../../components/Badge';
 import {RowGroup} from '../../components/Card';
 import {Column, Row} from '../../components/Flex';
 import {Icon} from '../../components/Icon';
+import {NoListNotice} from '../../components/NoListNotice';
 import {ProgressBar} from '../../components/ProgressBar';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Touchable} from '../../components/Touchable';
@@ -41,9 +42,7 @@ export function ListSection({view}: {view: EventView}) {
           ))}
         </RowGroup>
       ) : (
-        <AppText color="textSecondary">
-          You have no list right now. Ask the event’s owner for one.
-        </AppText>
+        <NoListNotice />
       )}
     </>
   );
