@@ -46,6 +46,17 @@ func TestTemporarySMTPFailureIsRetried(t *testing.T) {
 	assert.Len(t, owner.server.Mailbox.ListMessages(*guest.Contact), 1)
 }
 
+func TestDeniedRelayDoesNotMarkTheAddressAsRejected(t *testing.T) {
+	t.Parallel()
+	owner, _ := queueDuringSMTPOutage(t)
+	owner.server.Mailbox.IsUnavailable.Store(false)
+	owner.server.Mailbox.IsRelayDenied.Store(true)
+
+	require.NoError(t, owner.runMailRetries())
+
+	assert.Equal(t, 1, owner.countInvitations(openapi.GuestInvitationStatusQueued))
+}
+
 func TestInvitationFailsAfterSixRetriesAndCanBeQueuedAgain(t *testing.T) {
 	t.Parallel()
 	owner, _ := queueDuringSMTPOutage(t)

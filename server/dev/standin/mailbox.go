@@ -24,6 +24,8 @@ type Mailbox struct {
 	Address string
 	// IsUnavailable makes the server answer every session with a temporary failure.
 	IsUnavailable atomic.Bool
+	// IsRelayDenied makes the server refuse every recipient, as it would for a sender without credentials.
+	IsRelayDenied atomic.Bool
 	// SessionCount is the number of accepted sessions.
 	SessionCount atomic.Int64
 
@@ -74,6 +76,9 @@ func (s *mailSession) Reset()                               { s.recipients = nil
 func (s *mailSession) Logout() error                        { return nil }
 
 func (s *mailSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if s.mailbox.IsRelayDenied.Load() {
+		return &smtp.SMTPError{Code: 554, EnhancedCode: smtp.EnhancedCode{5, 7, 1}, Message: "relay access denied"}
+	}
 	if strings.HasSuffix(strings.ToLower(recipient), ".invalid") {
 		return &smtp.SMTPError{Code: 550, Message: "mailbox does not exist"}
 	}

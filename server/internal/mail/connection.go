@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	netmail "net/mail"
+	"strings"
 
 	gomail "github.com/wneessen/go-mail"
 )
@@ -41,7 +42,7 @@ func (c *Connection) SendMessage(message Message) error {
 		return nil
 	case !isSendError:
 		return err
-	case sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= 500:
+	case isAddressRejection(sendError):
 		return errRecipientRejected
 	default:
 		return fmt.Errorf("SMTP failure while %s: reply code %d", sendError.Reason, sendError.ErrorCode())
@@ -51,4 +52,11 @@ func (c *Connection) SendMessage(message Message) error {
 // Close ends the session. A failed QUIT does not affect the messages that the server accepted.
 func (c *Connection) Close() {
 	_ = c.client.Close()
+}
+
+// isAddressRejection excludes the status class 5.7, with which a server refuses the sender, as in
+// "relay access denied". That ends when the settings are corrected, whatever the recipient.
+func isAddressRejection(sendError *gomail.SendError) bool {
+	return sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= 500 &&
+		!strings.HasPrefix(sendError.EnhancedStatusCode(), "5.7.")
 }
