@@ -3,6 +3,7 @@ package spreadsheet
 import (
 	"archive/zip"
 	"bytes"
+	"cmp"
 	"context"
 	"encoding/xml"
 	"errors"
@@ -49,7 +50,7 @@ func validateWorksheets(ctx context.Context, archive *zip.Reader) error {
 			continue
 		}
 		if err := validateXML(ctx, entry); err != nil {
-			return newWorkbookError(fmt.Errorf("%s: %w", entry.Name, err))
+			return cmp.Or(ctx.Err(), newWorkbookError(fmt.Errorf("%s: %w", entry.Name, err)))
 		}
 	}
 	return nil

@@ -3,6 +3,7 @@ package spreadsheet
 import (
 	"archive/zip"
 	"bytes"
+	"context"
 	"io"
 	"testing"
 
@@ -125,4 +126,13 @@ func TestUnpackedSizeIsRefusedWithoutUnpacking(t *testing.T) {
 	_, err := readXLSX(t.Context(), content, "")
 
 	assert.Equal(t, "max_unpacked_mb=200", requireErrorCode(t, err, openapi.ErrorCodeFileTooLarge).Fields["file"])
+}
+
+func TestExpiredDeadlineIsNotReportedAsAnInvalidFile(t *testing.T) {
+	archive, err := openArchive(encodeWorkbook(t, excelize.NewFile()))
+	require.NoError(t, err)
+	ctx, cancel := context.WithTimeout(t.Context(), 0)
+	defer cancel()
+
+	assert.ErrorIs(t, validateWorksheets(ctx, archive), context.DeadlineExceeded)
 }
