@@ -200,6 +200,7 @@ paths:
       operationId: createEvent
       description: >-
         Creates an event with the default tiers and list. The caller becomes its owner.
+        With the `id` of an existing event it is `updateEvent`, so a retry creates no second event.
       requestBody:
         required: true
         content:
@@ -1113,6 +1114,11 @@ components:
       type: object
       required: [name, starts_at, capacity, ticket_price, cost, ends_at, time_zone, currency]
       properties:
+        id:
+          description: A random id for the new event. `updateEvent` ignores it.
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: {validate: 'omitnil,uuid4'}
         name: {$ref: '#/components/schemas/Name'}
         starts_at: {$ref: '#/components/schemas/Timestamp'}
         capacity: {$ref: '#/components/schemas/Capacity'}

@@ -7,6 +7,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -43,6 +44,29 @@ func TestNewEventIsFreeAndOwnedByItsCreator(t *testing.T) {
 
 	assert.Equal(t, openapi.PlanFree, details.Event.Plan)
 	assert.Equal(t, openapi.RoleOwner, details.Membership.Role)
+}
+
+func TestRepeatedCreationGivesOneEventWithTheLatestFields(t *testing.T) {
+	t.Parallel()
+	user, input := signUp(t), buildEventInput()
+	input.ID = new(uuid.New())
+	user.createEvent(input)
+	input.Name = "Late Show"
+
+	user.createEvent(input)
+
+	summaries := user.listEvents()
+	require.Len(t, summaries, 1)
+	assert.Equal(t, "Late Show", summaries[0].Event.Name)
+}
+
+func TestCreationWithAnExistingIDNeedsPermissionToEditThatEvent(t *testing.T) {
+	t.Parallel()
+	owner, input := createEvent(t), buildEventInput()
+	input.ID = &owner.eventID
+
+	signUp(t).post("/events", input).requireError(http.StatusNotFound, openapi.ErrorCodeNotFound)
+	owner.addMember(openapi.RoleDoor).post("/events", input).requireError(http.StatusForbidden, openapi.ErrorCodeForbidden)
 }
 
 func TestEventUpdateStoresZeroValues(t *testing.T) {

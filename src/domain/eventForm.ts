@@ -12,7 +12,10 @@ const MAX_YEAR = 2199;
 const DEFAULT_START_HOUR = 20;
 const DEFAULT_DURATION_HOURS = 6;
 
-export type EventFormValues = Record<keyof Schemas['EventInput'], string>;
+export type EventFormValues = Record<
+  Exclude<keyof Schemas['EventInput'], 'id'>,
+  string
+>;
 export type Schedule = Pick<Event, 'starts_at' | 'ends_at' | 'time_zone'>;
 
 export const capacitySchema = v.pipe(

@@ -51,6 +51,9 @@ func (s Service) GetEvent(ctx context.Context, actor access.Actor, eventID uuid.
 // CreateEvent creates an event with the default tiers and list. A trigger makes the actor its owner.
 func (s Service) CreateEvent(ctx context.Context, actor access.Actor, input openapi.EventInput) (event openapi.Event, err error) {
 	eventID := uuid.New()
+	if input.ID != nil {
+		eventID = *input.ID
+	}
 	row, finance := convertEventInput(eventID, input)
 	row.OwnerID = actor.UserID
 
@@ -63,6 +66,10 @@ func (s Service) CreateEvent(ctx context.Context, actor access.Actor, input open
 		event, err = readEvent(tx, eventID)
 		return err
 	})
+	if database.IsUniqueViolation(err) {
+		// This is a retry after a lost response, and the user may have edited the form in between.
+		return s.UpdateEvent(ctx, actor, eventID, input)
+	}
 	return event, err
 }
 
