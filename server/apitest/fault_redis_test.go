@@ -63,5 +63,6 @@ func TestAlertDeliveryLocksNoRowWhileItWaitsForRedis(t *testing.T) {
 
 	owner.addMember(openapi.RoleDoor).reportArrival(owner.addGuestInTier("Artist"))
 
+	waitUntil(t, func() bool { return len(lockResults) > 0 })
 	assert.NoError(t, <-lockResults)
 }

@@ -55,10 +55,25 @@ func TestPurgeDeletesOnlyGuestsDeletedOver30DaysAgo(t *testing.T) {
 	assert.Equal(t, 2, changes.TotalHeadcount)
 }
 
+func TestPurgeErasesTheNameOfAnAbsentGuestFromAlerts(t *testing.T) {
+	t.Parallel()
+	owner := createEvent(t)
+	row := owner.buildGuestRow(0)
+	row.Name = uuid.NewString()
+	owner.addMember(openapi.RoleManager).addGuestRow(row)
+	require.Equal(t, &row.Name, owner.waitForNewGuestAlerts(1)[0].Payload.GuestName)
+	owner.deleteGuestsDaysAgo(31, row.ID)
+
+	owner.runPurge()
+
+	assert.Empty(t, owner.findTablesContaining(row.Name))
+}
+
 func TestPurgeErasesThePersonalDataOfAnArrivedGuest(t *testing.T) {
 	t.Parallel()
 	owner, marker := createEvent(t), uuid.NewString()
 	guestID, _ := owner.addMember(openapi.RoleManager).addArrivedArtist(marker)
+	owner.waitForNewGuestAlerts(1)
 	require.Subset(t, owner.findTablesContaining(marker), []string{"guests", "guest_contacts", "alerts"})
 	owner.deleteGuestsDaysAgo(31, guestID)
 
@@ -102,8 +117,9 @@ func TestPurgeLeavesNoRowOfAnEvent(t *testing.T) {
 	t.Parallel()
 	owner := groupClient{createEvent(t), listKind}
 	owner.setFullPlan()
-	owner.addMember(openapi.RoleManager).addArrivedArtist("lena")
 	owner.addGroupGuests(owner.mainListID, 501)
+	owner.addMember(openapi.RoleManager).addArrivedArtist("lena")
+	owner.waitForNewGuestAlerts(1)
 	owner.deleteGroup(owner.addGroup("Press"), owner.mainListID)
 	owner.deleteEventDaysAgo(31)
 

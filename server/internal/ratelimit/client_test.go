@@ -7,7 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestResolveClient(t *testing.T) {
+func TestClientIsTheLastAddressBeforeTheTrustedProxies(t *testing.T) {
 	trustedProxies := []netip.Prefix{netip.MustParsePrefix("10.0.0.0/8")}
 	for name, testCase := range map[string]struct{ peer, forwardedFor, expected string }{
 		"ignores the header of an untrusted peer":      {"203.0.113.1", "198.51.100.1", "203.0.113.1/32"},
