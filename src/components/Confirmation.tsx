@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import type {PropsWithChildren} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {RADII, SPACING} from '../constants/layout';
 import {createRequiredContext} from '../context/createRequiredContext';
@@ -89,9 +89,12 @@ function ConfirmationDialog({
         <AppText variant="title" role="heading">
           {title}
         </AppText>
-        <AppText color="textSecondary" style={styles.message}>
-          {message}
-        </AppText>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          style={styles.message}>
+          <AppText color="textSecondary">{message}</AppText>
+        </ScrollView>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
@@ -113,12 +116,14 @@ function ConfirmationDialog({
 const styles = StyleSheet.create({
   modal: {paddingHorizontal: SPACING.gutter},
   // Paper draws a shadow around the container, so it has the dialog's shape.
+  // On iOS, `width` and `maxWidth` reach different views, which breaks centring.
   container: {
-    width: '100%',
+    minWidth: 280,
     maxWidth: 400,
+    maxHeight: '100%',
     alignSelf: 'center',
     borderRadius: RADII.sheet,
   },
-  dialog: {padding: 24, gap: 10, borderRadius: RADII.sheet},
-  message: {marginBottom: 10},
+  dialog: {flexShrink: 1, padding: 24, gap: 10, borderRadius: RADII.sheet},
+  message: {flexGrow: 0, marginBottom: 10},
 });

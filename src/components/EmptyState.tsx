@@ -3,9 +3,13 @@ import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {useAppTheme} from '../constants/theme';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {AppText} from './AppText';
 import {Column} from './Flex';
 import {Icon} from './Icon';
+
+/** Below this width the text wraps, and a smaller illustration keeps it in view. */
+const MIN_FULL_SIZE_WIDTH = 300;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -21,12 +25,14 @@ export function EmptyState({
   children,
 }: PropsWithChildren<EmptyStateProps>) {
   const {colors} = useAppTheme();
+  const [isNarrow, handleLayout] = useIsNarrowLayout(MIN_FULL_SIZE_WIDTH);
+  const scale = isNarrow ? 0.6 : 1;
   return (
-    <Column style={styles.container}>
+    <Column onLayout={handleLayout} style={styles.container}>
       <View aria-hidden style={styles.illustration}>
         <Svg
-          width={184}
-          height={172}
+          width={184 * scale}
+          height={172 * scale}
           viewBox="0 0 184 172"
           strokeLinecap="round">
           <Circle cx={92} cy={84} r={82} fill={colors.primaryContainer} />
@@ -44,8 +50,8 @@ export function EmptyState({
             strokeWidth={7}
           />
         </Svg>
-        <View style={styles.icon}>
-          <Icon icon={icon} color="primaryText" size={52} />
+        <View style={[styles.icon, {top: 40 * scale}]}>
+          <Icon icon={icon} color="primaryText" size={52 * scale} />
         </View>
       </View>
       <Column gap={8} style={styles.texts}>
@@ -70,6 +76,6 @@ const styles = StyleSheet.create({
     paddingBottom: 72,
   },
   illustration: {alignSelf: 'center', alignItems: 'center'},
-  icon: {position: 'absolute', top: 40},
+  icon: {position: 'absolute'},
   texts: {marginVertical: 12},
 });

@@ -25,7 +25,7 @@ export function ScreenHeader({
         variant="heading"
         role="heading"
         isCentered
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.title}>
         {title}
       </AppText>
