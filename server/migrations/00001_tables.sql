@@ -10,6 +10,7 @@ CREATE DOMAIN name_text AS text CHECK (char_length(VALUE) BETWEEN 1 AND 80);
 CREATE DOMAIN note_text AS text CHECK (char_length(VALUE) <= 500);
 CREATE DOMAIN capacity_count AS integer CHECK (VALUE BETWEEN 1 AND 100000);
 CREATE DOMAIN plus_one_count AS integer CHECK (VALUE BETWEEN 0 AND 10);
+CREATE DOMAIN party_size AS integer CHECK (VALUE BETWEEN 1 AND 11);
 
 -- With a larger cache, each connection reserves a range and revisions commit out of order.
 CREATE SEQUENCE revisions CACHE 1;
@@ -163,7 +164,7 @@ CREATE TABLE check_ins (
     checked_in_at           timestamptz(3) NOT NULL,
     checked_in_by           uuid NOT NULL,
     -- NULL is the whole party, whatever its size becomes.
-    admitted_count          integer CHECK (admitted_count BETWEEN 1 AND 11),
+    admitted_count          party_size,
     over_capacity_confirmed boolean NOT NULL DEFAULT false,
     is_over_capacity        boolean NOT NULL DEFAULT false,
     undone_at               timestamptz(3),

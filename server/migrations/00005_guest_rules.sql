@@ -55,12 +55,20 @@ FOR EACH STATEMENT EXECUTE FUNCTION count_inserted_guests();
 CREATE FUNCTION count_updated_guests() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
+    v_may_affect_lists boolean;
     v_source_list record;
 BEGIN
-    PERFORM add_to_event_counters(event_id, max(revision), sum(sign * (deleted_at IS NULL)::integer),
-                                  sum(sign * listed_count), sum(sign * arrived_count))
-    FROM (SELECT 1 AS sign, * FROM new_guests UNION ALL SELECT -1, * FROM old_guests) AS versions
-    GROUP BY event_id;
+    SELECT bool_or(may_affect_lists) INTO v_may_affect_lists FROM (
+        SELECT add_to_event_counters(event_id, max(revision), sum(sign * (deleted_at IS NULL)::integer),
+                                     sum(sign * listed_count), sum(sign * arrived_count)),
+               sum(sign * listed_count) <> 0 OR min(list_id::text) <> max(list_id::text) AS may_affect_lists
+        FROM (SELECT 1 AS sign, * FROM new_guests UNION ALL SELECT -1, * FROM old_guests) AS versions
+        GROUP BY event_id
+    ) AS changed_events;
+    -- Every check-in ends here.
+    IF NOT v_may_affect_lists THEN
+        RETURN NULL;
+    END IF;
 
     PERFORM add_to_list_headcount(event_id, list_id, sum(sign * listed_count))
     FROM (SELECT 1 AS sign, * FROM new_guests UNION ALL SELECT -1, * FROM old_guests) AS versions

@@ -154,10 +154,14 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp
 RETURN EXISTS (
     SELECT FROM applied_operations WHERE event_id = p_event_id AND op_id = p_op_id AND user_id = get_user_id());
 
--- One /sync request as a single statement, so no network round trip happens under the event lock.
+CREATE FUNCTION build_error(p_sqlstate text, p_hint text, p_message text) RETURNS jsonb
+LANGUAGE sql STABLE
+RETURN jsonb_build_object('code', p_sqlstate, 'hint', p_hint, 'message', p_message);
+
+-- Applies one /sync request under its user's row rules. The caller holds the event lock.
 -- Each operation names its allowed_roles. A replay succeeds whatever the user's role has become,
 -- because the first reply may have been lost.
--- failures holds {index, sqlstate, hint, message} for each operation that was rolled back.
+-- failures holds {index, error} for each operation that was rolled back.
 CREATE FUNCTION sync_operations(
     p_user_id uuid, p_session_version integer, p_event_id uuid, p_operations jsonb,
     OUT revision bigint, OUT failures jsonb
@@ -168,7 +172,6 @@ DECLARE
     v_hint text;
 BEGIN
     PERFORM begin_user_request(p_user_id, p_session_version);
-    PERFORM lock_event(p_event_id);
     v_role := get_member_role(p_event_id);
     failures := '[]';
     FOR v_index IN 0 .. jsonb_array_length(p_operations) - 1 LOOP
@@ -182,14 +185,40 @@ BEGIN
             END IF;
         EXCEPTION WHEN OTHERS THEN
             GET STACKED DIAGNOSTICS v_hint = PG_EXCEPTION_HINT;
-            failures := failures
-                || jsonb_build_object('index', v_index, 'sqlstate', SQLSTATE, 'hint', v_hint, 'message', SQLERRM);
+            failures := failures || jsonb_build_object('index', v_index, 'error', build_error(SQLSTATE, v_hint, SQLERRM));
         END;
     END LOOP;
     IF v_role IS NULL AND jsonb_array_length(failures) = jsonb_array_length(p_operations) THEN
         PERFORM require_member_role(p_event_id);
     END IF;
     revision := coalesce((SELECT c.revision FROM event_counters c WHERE c.event_id = p_event_id), 0);
+END $$;
+
+-- Applies several users' /sync requests in a single statement, so no network round trip happens
+-- under the event lock. Returns {revision, failures} or {error} for each of them.
+-- A batch is parsed inside its own savepoint, so text that jsonb refuses fails no other batch.
+CREATE FUNCTION sync_batches(p_event_id uuid, p_encoded_batches jsonb) RETURNS jsonb
+LANGUAGE plpgsql AS $$
+DECLARE
+    v_initial_role text := current_setting('role');
+    v_outcomes jsonb := '[]';
+    v_batch jsonb;
+    v_hint text;
+BEGIN
+    PERFORM lock_event(p_event_id);
+    FOR v_index IN 0 .. jsonb_array_length(p_encoded_batches) - 1 LOOP
+        BEGIN
+            v_batch := (p_encoded_batches ->> v_index)::jsonb;
+            v_outcomes := v_outcomes || to_jsonb(sync_operations(
+                (v_batch ->> 'user_id')::uuid, (v_batch ->> 'session_version')::integer, p_event_id, v_batch -> 'operations'));
+            -- ropeline_app may not verify the next user's session.
+            PERFORM set_config('role', v_initial_role, true);
+        EXCEPTION WHEN OTHERS THEN
+            GET STACKED DIAGNOSTICS v_hint = PG_EXCEPTION_HINT;
+            v_outcomes := v_outcomes || jsonb_build_object('error', build_error(SQLSTATE, v_hint, SQLERRM));
+        END;
+    END LOOP;
+    RETURN v_outcomes;
 END $$;
 
 -- +goose StatementEnd

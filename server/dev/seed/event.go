@@ -46,7 +46,7 @@ func createEvent(ctx context.Context, dependencies *platform.Dependencies, team 
 		return err
 	}
 
-	guests := guest.Service{Dependencies: dependencies}
+	guests := guest.NewService(dependencies)
 	if err := syncOperations(ctx, guests, team[0], created.ID, buildCreateOperations(rows)); err != nil {
 		return err
 	}

@@ -4,6 +4,7 @@ package changefeed
 import (
 	"context"
 	"encoding/json"
+	"slices"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
@@ -22,8 +23,19 @@ const (
 // Page is an openapi.Changes whose documents stay in the encoding that PostgreSQL produced.
 type Page struct {
 	openapi.Changes
-	Guests       json.RawMessage `json:"guests"`
+	Guests       json.RawMessage `json:"guests,omitempty"`
 	EventDetails json.RawMessage `json:"event_details,omitempty"`
+}
+
+// EncodeJSON splices Guests in, because json.Marshal would scan that megabyte of valid JSON again.
+func (p Page) EncodeJSON() ([]byte, error) {
+	guests := p.Guests
+	p.Guests = nil
+	otherFields, err := json.Marshal(p)
+	if err != nil {
+		return nil, err
+	}
+	return slices.Concat([]byte(`{"guests":`), guests, []byte(","), otherFields[1:]), nil
 }
 
 // Service implements the changes call.

@@ -19,6 +19,14 @@ import (
 // Service implements the guest, check-in and sync calls.
 type Service struct {
 	*platform.Dependencies
+	batches *batchQueue
+}
+
+// NewService returns a Service. A server needs one, so that its /sync requests share a queue.
+func NewService(dependencies *platform.Dependencies) Service {
+	service := Service{Dependencies: dependencies}
+	service.batches = newBatchQueue(service.commitBatches)
+	return service
 }
 
 // GetGuest returns a guest who is listed or has a standing check-in.

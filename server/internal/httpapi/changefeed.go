@@ -12,7 +12,11 @@ import (
 type changesResponse changefeed.Page
 
 func (r changesResponse) VisitGetChangesResponse(c *fiber.Ctx) error {
-	return c.JSON(r)
+	content, err := changefeed.Page(r).EncodeJSON()
+	if err != nil {
+		return err
+	}
+	return c.Type("json").Send(content)
 }
 
 func (h *handlers) GetChanges(ctx context.Context, request openapi.GetChangesRequestObject) (openapi.GetChangesResponseObject, error) {

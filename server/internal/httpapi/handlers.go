@@ -37,7 +37,7 @@ func newHandlers(dependencies *platform.Dependencies, options Options) *handlers
 		changes:      changefeed.NewService(dependencies.DB),
 		covers:       cover.NewService(dependencies),
 		events:       event.Service{Dependencies: dependencies},
-		guests:       guest.Service{Dependencies: dependencies},
+		guests:       guest.NewService(dependencies),
 		alerts:       alert.Service{Dependencies: dependencies},
 		invitations:  invitation.Service{Dependencies: dependencies},
 		plans:        plan.Service{Dependencies: dependencies, Verifier: options.ReceiptVerifier},
