@@ -35,7 +35,6 @@ const HERMES_MESSAGE = 'Hermes lacks this API, or implements only part of it.';
 const MISSING_GLOBALS = [
   'Buffer',
   'crypto',
-  'Iterator',
   'structuredClone',
   'TextDecoder',
   'URL',
@@ -102,6 +101,7 @@ module.exports = {
     {
       files: ['bench/**', 'e2e/**', 'scripts/**', 'test/**', '*.test.*'],
       env: {node: true},
+      rules: {'no-restricted-globals': 'off'},
     },
     restrictImports(['App.tsx', 'src/**'], DEVICE_LIBRARIES),
     restrictImports(['src/services/native/**']),
