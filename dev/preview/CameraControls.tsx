@@ -17,8 +17,8 @@ async function loadSamples(storage: KeyValueStorage) {
         storage,
         key.replace(/header$/, ''),
       );
-      const guests = [...replica.getGuestIds()].flatMap(
-        guestId => replica.getGuest(guestId) ?? [],
+      const guests = [...replica.guests.getGuestIds()].flatMap(
+        guestId => replica.guests.getGuest(guestId) ?? [],
       );
       guests.sort((first, second) => first.name.localeCompare(second.name));
       return {
