@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {
   installAppEnvironment,
   pressButton,
@@ -58,4 +59,13 @@ test('a confirmation hides its screen', async () => {
 
   expect(isHiddenFromTalkBack('Save')).toBe(true);
   expect(isHiddenFromTalkBack('Delete')).toBe(false);
+});
+
+test('on iOS, the error of a field is announced', async () => {
+  await pressButton('Quick add');
+  await pressButton('Add');
+
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Enter a name', {queue: true});
 });

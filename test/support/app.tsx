@@ -85,5 +85,8 @@ export async function renderEventHome(options: ViewOptions = {}) {
 
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', {name, disabled: false});
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited, because it can wait for a dialog.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }

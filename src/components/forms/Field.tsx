@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {PropsWithChildren} from 'react';
-import {StyleSheet} from 'react-native';
+import {useEffect} from 'react';
+import {AccessibilityInfo, Platform, StyleSheet} from 'react-native';
 import {RADII, SIZES} from '../../constants/layout';
 import {useAppTheme} from '../../constants/theme';
 import {AppText} from '../AppText';
@@ -49,6 +50,15 @@ export function Field({
 }
 
 export function InlineError({message}: {message: string | undefined}) {
+  // `aria-live` has no effect on iOS.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
+    }
+  }, [message]);
+
   return message ? (
     <Row gap={6} role="alert" aria-live="polite">
       <Icon icon={CircleAlert} color="error" size={16} />

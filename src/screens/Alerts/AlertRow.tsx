@@ -39,7 +39,7 @@ export function AlertRow({alert, isNew, currentTime}: AlertRowProps) {
             {time.replace(', ', '\n')}
           </AppText>
           {isNew && (
-            <View role="img" aria-label="Unread">
+            <View accessible role="img" aria-label="Unread">
               <Dot color={colors.primary} />
             </View>
           )}

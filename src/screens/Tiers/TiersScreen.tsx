@@ -76,7 +76,7 @@ function TierList({view: {details, counts}}: {view: EventView}) {
               leading={<TierAvatar tier={tier} />}
               trailing={
                 tier.notify_on_arrival && (
-                  <View role="img" aria-label="Notifies on arrival">
+                  <View accessible role="img" aria-label="Notifies on arrival">
                     <Icon icon={BellRing} color="primaryText" size={18} />
                   </View>
                 )
