@@ -1,12 +1,6 @@
-import {seedGuests} from './support/guests';
-import type {Phone} from './support/phone';
+import {openQuickAdd, seedGuests} from './support/guests';
 import {createEvent} from './support/server';
 import {expect, test} from './support/test';
-
-async function openQuickAdd(phone: Phone, text: string) {
-  await phone.tapButton('Quick add');
-  await phone.getField('Guest name').fill(text);
-}
 
 test('Enter adds the party and leaves the field ready for the next name', async ({
   openPhone,
@@ -156,7 +150,7 @@ test('closing the sheet asks before it discards a typed name', async ({
   const event = await createEvent();
   const phone = await openPhone({user: event.owner, event});
   await openQuickAdd(phone, 'Sam Lee');
-  await phone.getButton('Close').click({position: {x: 200, y: 100}});
+  await phone.closeSheet();
   await phone.tapButton('Keep editing');
 
   await expect(phone.getField('Guest name')).toHaveValue('Sam Lee');

@@ -1,5 +1,5 @@
-import {expect} from '@playwright/test';
 import {TEST_PASSWORD} from '../../test/support/testUser';
+import {submitQuickAdd} from './guests';
 import type {Phone} from './phone';
 import {waitForMail} from './server';
 
@@ -43,11 +43,7 @@ export async function submitPasswordChange(
 
 /** Starts on Event Home and ends on Events. */
 export async function quickAddGuest(phone: Phone, name: string) {
-  await phone.tapButton('Quick add');
-  await phone.getField('Guest name').fill(name);
-  await phone.tapButton('Add');
-  await expect(phone.getField('Guest name')).toBeEmpty();
-  await phone.getButton('Close').click({position: {x: 10, y: 10}});
+  await submitQuickAdd(phone, name, 'Add');
   await phone.tapButton('Back');
 }
 

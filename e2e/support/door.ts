@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import type {Locator} from '@playwright/test';
 import type {TestEvent} from '../../test/support/testEvent';
-import {TEST_PASSWORD} from '../../test/support/testUser';
+import {submitSignIn} from './account';
 import type {Phone} from './phone';
 
 export const UNKNOWN_CODE = 'Zq4mT8vKx2LwB7nRc5YhD';
@@ -80,9 +80,7 @@ export async function openPartlyDownloadedEvent(
     }
     await route.continue({url: url.href});
   });
-  await phone.getField('Email').fill(event.owner.email);
-  await phone.getField('Password').fill(TEST_PASSWORD);
-  await phone.tapButton('Sign in');
+  await submitSignIn(phone, event.owner.email);
   await phone.openEvent(event.name);
   return resumeDownload;
 }

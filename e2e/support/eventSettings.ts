@@ -31,11 +31,11 @@ export async function startUpgrade(phone: Phone, outcome: BillingOutcome) {
 }
 
 export async function chooseCoverFile(phone: Phone, buffer: Buffer) {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tapButton(/^(Choose a|Replace) photo$/);
-  await (
-    await fileChooser
-  ).setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
+  await phone.pickFile(/^(Choose a|Replace) photo$/, {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
 }
 
 /** Uploads a generated JPEG of bright stage lights. */

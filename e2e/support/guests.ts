@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import type {NewGuest, Schemas} from '../../src/types/entities';
+import type {NewGuest} from '../../src/types/entities';
 import type {TestEvent} from '../../test/support/testEvent';
+import {buildOperation} from '../../test/support/testEvent';
 import type {Phone} from './phone';
 import {createEvent} from './server';
+import {expect} from './test';
 
 const SYNC_BATCH_SIZE = 25;
 
@@ -44,19 +46,8 @@ export async function seedGuests(
     }
   }
   while (operations.length > 0) {
-    const {data} = await event.owner.api.post('/sync', {
-      event_id: event.id,
-      operations: operations.splice(0, SYNC_BATCH_SIZE),
-    });
-    const rejection = data.results.find(result => result.error);
-    if (rejection) {
-      throw new Error(`Operation was rejected: ${rejection.error.message}`);
-    }
+    await event.syncOperations(operations.splice(0, SYNC_BATCH_SIZE));
   }
-}
-
-function buildOperation(kind: Schemas['Operation']['kind'], row: object) {
-  return {op_id: randomUUID(), kind, row, created_at: new Date().toISOString()};
 }
 
 /** Ten tiers, 80-character names, and 9,500 parties of 11 for six-digit counts. */
@@ -114,4 +105,22 @@ export async function stallDownload({page}: Phone) {
 export async function openGuest(phone: Phone, guestName: string) {
   await phone.tapButton(/^Main list/);
   await phone.tapButton(new RegExp(`^${guestName}`));
+}
+
+export async function openQuickAdd(phone: Phone, text: string) {
+  await phone.tapButton('Quick add');
+  await phone.getField('Guest name').fill(text);
+}
+
+/** Starts and ends on Event Home. */
+export async function submitQuickAdd(
+  phone: Phone,
+  text: string,
+  buttonName: 'Add' | 'Add & check in',
+) {
+  await openQuickAdd(phone, text);
+  await phone.tapButton(buttonName);
+  await expect(phone.getField('Guest name')).toHaveValue('');
+  await phone.closeSheet();
+  await expect(phone.getField('Guest name')).toBeHidden();
 }

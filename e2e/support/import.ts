@@ -31,9 +31,7 @@ export async function openImport(phone: Phone) {
 }
 
 export async function chooseFile(phone: Phone, file: string | FileContent) {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tapButton('Choose a file');
-  await (await fileChooser).setFiles(file);
+  await phone.pickFile('Choose a file', file);
 }
 
 /** Starts on Event Home. */

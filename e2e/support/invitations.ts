@@ -1,6 +1,7 @@
 import {PNG} from 'pngjs';
 import {decodeQrCode} from './decodeQrCode';
 import {SERVER_URL} from './environment';
+import {openGuest} from './guests';
 import type {Phone} from './phone';
 
 const BACKGROUND_MARGIN = 60;
@@ -37,8 +38,7 @@ export function decodeQrOnBlack(pngBase64: string) {
 
 /** Starts on Event Home. */
 export async function openInvitation(phone: Phone, guestName: string) {
-  await phone.tapButton(/^Main list/);
-  await phone.tapButton(new RegExp(`^${guestName}`));
+  await openGuest(phone, guestName);
   await phone.tapButton('Share invitation');
   await phone.page
     .getByRole('heading', {name: 'Invitation', exact: true})

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import type {Page} from '@playwright/test';
+import type {FileChooser, Page} from '@playwright/test';
 import type {DeviceState} from '../../dev/preview/device';
 
 type Label = string | RegExp;
@@ -35,6 +35,21 @@ export class Phone {
   /** Chooses a chip, a segment or a sheet's option. */
   selectOption(name: Label) {
     return this.page.getByRole('radio', {name, exact: true}).click();
+  }
+
+  /** Taps the backdrop above the open sheet. */
+  closeSheet() {
+    return this.getButton('Close').click({position: {x: 10, y: 10}});
+  }
+
+  /** Taps the button that opens the file picker, and picks `file`. */
+  async pickFile(
+    buttonName: Label,
+    file: Parameters<FileChooser['setFiles']>[0],
+  ) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.tapButton(buttonName);
+    await (await fileChooser).setFiles(file);
   }
 
   async openEvent(eventName: string) {

@@ -1,15 +1,10 @@
 import {SERVER_URL} from './environment';
+import {submitQuickAdd} from './guests';
 import type {Phone} from './phone';
-import {expect} from './test';
 
 /** Starts and ends on Event Home. */
 export async function addAndCheckInGuest(phone: Phone, guestLine: string) {
-  await phone.tapButton('Quick add');
-  await phone.getField('Guest name').fill(guestLine);
-  await phone.tapButton('Add & check in');
-  await expect(phone.getField('Guest name')).toHaveValue('');
-  await phone.getButton('Close').click({position: {x: 10, y: 10}});
-  await expect(phone.getField('Guest name')).toBeHidden();
+  await submitQuickAdd(phone, guestLine, 'Add & check in');
 }
 
 /** Starts on Event Home. */

@@ -11,6 +11,13 @@ const MEMBER_NAMES = {
   promoter: 'Noor Rahman',
 };
 
+export function buildOperation(
+  kind: Schemas['Operation']['kind'],
+  row: object,
+) {
+  return {op_id: randomUUID(), kind, row, created_at: new Date().toISOString()};
+}
+
 /** Sets up and inspects an event through the API, as its owner. */
 export class TestEvent {
   readonly id: string;
@@ -89,29 +96,26 @@ export class TestEvent {
     fields: Partial<Schemas['CheckInCreateRow']> = {},
     user = this.owner,
   ) {
-    const createdAt = new Date().toISOString();
     const row = {
       id: randomUUID(),
       guest_id: guestId,
-      checked_in_at: createdAt,
+      checked_in_at: new Date().toISOString(),
       ...fields,
     };
-    const operation = {
-      op_id: randomUUID(),
-      kind: 'check_ins.create',
-      row,
-      created_at: createdAt,
-    };
-    const {data} = await user.api.post('/sync', {
-      event_id: this.id,
-      operations: [operation],
-    });
-    if (data.results[0].error) {
-      throw new Error(
-        `Check-in was rejected: ${data.results[0].error.message}`,
-      );
-    }
+    await this.syncOperations([buildOperation('check_ins.create', row)], user);
     return row.id;
+  }
+
+  /** Sends one batch, and rejects unless the server accepts all of it. */
+  async syncOperations(operations: object[], user = this.owner) {
+    const {data} = await user.api.post<Schemas['SyncReply']>('/sync', {
+      event_id: this.id,
+      operations,
+    });
+    const error = data.results.find(result => result.error)?.error;
+    if (error) {
+      throw new Error(`Operation was rejected: ${error.message}`);
+    }
   }
 
   async addList(name: string, capacity?: number) {
