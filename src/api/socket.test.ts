@@ -67,7 +67,7 @@ test('ignores the close event of a previous connection', () => {
   socket.connect();
   connections[1].onMessage(READY_MESSAGE);
 
-  connections[0].onClose(1006);
+  connections[0].onClose();
 
   expect(socket.isConnected).toBe(true);
 });

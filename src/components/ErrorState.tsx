@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {FailureCode} from '../api/apiError';
-import {FAILURE_MESSAGES} from '../constants/failureMessages';
+import {describeFailureCode} from '../constants/failureMessages';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
@@ -20,7 +20,7 @@ export function ErrorState({failureCode, onRetry}: ErrorStateProps) {
     <EmptyState
       icon={isOffline ? CloudOff : TriangleAlert}
       title={isOffline ? 'You’re offline' : 'That didn’t load'}
-      message={FAILURE_MESSAGES[failureCode]}>
+      message={describeFailureCode(failureCode)}>
       <Button
         label="Try again"
         icon={RefreshCw}

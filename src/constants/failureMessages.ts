@@ -46,6 +46,10 @@ export const FAILURE_MESSAGES: Record<FailureCode, string> = {
 };
 
 export function getFailureMessage(error: unknown): string {
+  return describeFailureCode(getFailureCode(error));
+}
+
+export function describeFailureCode(code: FailureCode): string {
   // A newer server can send a code that this build does not know.
-  return FAILURE_MESSAGES[getFailureCode(error)] ?? UNEXPECTED_FAILURE;
+  return FAILURE_MESSAGES[code] ?? UNEXPECTED_FAILURE;
 }

@@ -5,6 +5,8 @@ export type ActivityFlag = 'double_entry' | 'over_capacity' | 'after_removal';
 export type ActivityFilter = 'all' | ActivityFlag | 'undone';
 
 export interface ActivityEntry {
+  /** The id of `checkIn`. */
+  id: string;
   guest: Guest;
   checkIn: CheckIn;
   /** `checked_in_at` in epoch milliseconds. */
@@ -116,5 +118,5 @@ function buildEntry(
   flags: readonly ActivityFlag[],
 ): ActivityEntry {
   const time = Date.parse(checkIn.checked_in_at);
-  return {guest, checkIn, time, arrivalCount, flags};
+  return {id: checkIn.id, guest, checkIn, time, arrivalCount, flags};
 }

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import * as v from 'valibot';
-import type {Event, GuestList, Schemas} from '../types/entities';
+import type {Event, GuestList, Schedule, Schemas} from '../types/entities';
 import {formatCount} from '../utils/formatNumber';
 import {createTextSchema, nameSchema} from './fieldSchemas';
 import {createMoneySchema, formatMoneyInput} from './moneyInput';
@@ -16,7 +16,6 @@ export type EventFormValues = Record<
   Exclude<keyof Schemas['EventInput'], 'id'>,
   string
 >;
-export type Schedule = Pick<Event, 'starts_at' | 'ends_at' | 'time_zone'>;
 
 export const capacitySchema = v.pipe(
   v.string(),

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 8;
 /** bcrypt reads no more than this. */
 const MAX_PASSWORD_BYTES = 72;
 
 /** Counts code points, as the server does; `length` counts an emoji twice. */
-export function countCharacters(text: string) {
+function countCharacters(text: string) {
   return [...text].length;
 }
 

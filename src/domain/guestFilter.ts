@@ -1,4 +1,5 @@
 import type {Guest, Rsvp} from '../types/entities';
+import type {GuestIndex, GuestSearchResult} from '../types/eventView';
 import {getHeadcount} from './arrival';
 
 export type ArrivalFilter = 'all' | 'not_arrived' | 'arrived';
@@ -24,4 +25,14 @@ export function filterGuests(
       (arrival !== 'arrived' || guest.arrived_count > 0) &&
       (arrival !== 'not_arrived' || guest.arrived_count < getHeadcount(guest)),
   );
+}
+
+/** An empty `query` matches every listed guest. */
+export function searchGuests(
+  guests: GuestIndex,
+  query: string,
+): GuestSearchResult {
+  return query === ''
+    ? {matches: guests.getListedGuests(), similarMatches: []}
+    : guests.searchByName(query);
 }

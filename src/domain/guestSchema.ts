@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {createTextSchema, emailSchema, nameSchema} from './fieldSchemas';
 
 export const MAX_PLUS_ONES = 10;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 const MAX_CONTACT_LENGTH = 254;
 /** 6 to 17 digits with the usual separators, and an optional extension. */
 const PHONE_NUMBER =

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import type {Event} from '../types/entities';
+import type {Schedule} from '../types/entities';
 import type {ActivityEntry} from './activity';
 import {getEventPhase} from './eventPhase';
 
@@ -24,7 +24,6 @@ const MAX_DAILY_INTERVAL_COUNT = 36;
 const EVENT_MARGIN_MS = 6 * HOUR_MS;
 
 type Arrival = Pick<ActivityEntry, 'time' | 'arrivalCount'>;
-type Schedule = Pick<Event, 'starts_at' | 'ends_at' | 'time_zone'>;
 
 export interface TimelineInterval {
   /** Epoch milliseconds. */

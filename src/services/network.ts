@@ -9,7 +9,7 @@ export interface SocketHandlers {
   onOpen(): void;
   onMessage(data: string): void;
   /** Also called when the connection attempt fails. */
-  onClose(code: number | undefined): void;
+  onClose(): void;
 }
 
 export interface Socket {

@@ -5,6 +5,6 @@ export const createWebSocket: SocketFactory = (url, handlers) => {
   const socket = new WebSocket(url);
   socket.onopen = handlers.onOpen;
   socket.onmessage = event => handlers.onMessage(String(event.data));
-  socket.onclose = event => handlers.onClose(event.code);
+  socket.onclose = handlers.onClose;
   return socket;
 };

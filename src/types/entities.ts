@@ -27,3 +27,5 @@ export type Guest = Omit<Schemas['Guest'], 'qr_code'> & {
 };
 
 export type NewGuest = Omit<Schemas['GuestCreateRow'], 'id'>;
+
+export type Schedule = Pick<Event, 'starts_at' | 'ends_at' | 'time_zone'>;

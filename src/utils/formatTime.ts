@@ -1,10 +1,9 @@
 import moment from 'moment-timezone';
-import type {Event} from '../types/entities';
+import type {Schedule} from '../types/entities';
 
 const EVENING_START_HOUR = 17;
 
 type Instant = string | number | Date;
-type Schedule = Pick<Event, 'starts_at' | 'ends_at' | 'time_zone'>;
 
 export function formatInZone(
   instant: Instant,

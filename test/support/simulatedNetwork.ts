@@ -66,9 +66,9 @@ export class SimulatedNetwork {
     socket.on('message', data => handlers.onMessage(String(data)));
     // A close event follows every error.
     socket.on('error', () => {});
-    socket.on('close', code => {
+    socket.on('close', () => {
       this.sockets.delete(socket);
-      handlers.onClose(code);
+      handlers.onClose();
     });
     if (!this.isOnline || this.isSocketBlocked) {
       socket.terminate();

@@ -34,7 +34,7 @@ export function isRowSelected(row: ReviewedRow, choices: ImportChoices) {
   return choices.overrides.get(row.rowNumber) ?? !row.original;
 }
 
-export function resolveOption(
+function resolveOption(
   row: ReviewedRow,
   field: OptionField,
   {answers, defaults}: ImportChoices,

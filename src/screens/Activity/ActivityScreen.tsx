@@ -1,24 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import {RefreshControl, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {ActivityRow} from '../../components/activity/ActivityRow';
 import {ACTIVITY_LABELS} from '../../components/activity/labels';
 import {Button} from '../../components/Button';
-import {CardSegment} from '../../components/Card';
 import {Chip, ChipRow} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {EventGate} from '../../components/EventGate';
 import {ScreenFrame, ScrollContent} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {SectionedList} from '../../components/SectionedList';
 import {Skeleton} from '../../components/Skeleton';
 import {SyncBanner} from '../../components/sync/SyncBanner';
-import {CONTENT_STYLE, READABLE_WIDTH, SPACING} from '../../constants/layout';
+import {CONTENT_STYLE, SPACING} from '../../constants/layout';
 import {useSyncEngine} from '../../context/session';
 import type {ActivityEntry, ActivityFilter} from '../../domain/activity';
-import {useRefreshControlProps} from '../../hooks/useRefreshControlProps';
 import type {ScreenProps} from '../../navigation/routes';
 import type {EventDetails} from '../../types/entities';
 import type {EventView} from '../../types/eventView';
@@ -95,40 +93,22 @@ function EntryList({
 }) {
   const navigation = useNavigation();
   const engine = useSyncEngine();
-  const insets = useSafeAreaInsets();
   const eventId = details.event.id;
-  const refreshControlProps = useRefreshControlProps(() =>
-    engine.refreshEvent(eventId),
-  );
+  const sections = useMemo(() => [{items: entries}], [entries]);
   return (
-    <FlashList
-      data={entries}
-      keyExtractor={entry => entry.checkIn.id}
-      renderItem={({item, index}) => (
-        <CardSegment
-          isFirst={index === 0}
-          isLast={index === entries.length - 1}>
-          <ActivityRow
-            details={details}
-            entry={item}
-            onPress={() =>
-              navigation.navigate('GuestForm', {
-                eventId,
-                guestId: item.guest.id,
-              })
-            }
-          />
-        </CardSegment>
+    <SectionedList
+      sections={sections}
+      renderRow={entry => (
+        <ActivityRow
+          details={details}
+          entry={entry}
+          onPress={() =>
+            navigation.navigate('GuestForm', {eventId, guestId: entry.guest.id})
+          }
+        />
       )}
-      // New entries push the list down. By default they would arrive out of view.
-      maintainVisibleContentPosition={{disabled: true}}
+      onRefresh={() => engine.refreshEvent(eventId)}
       onEndReached={onEndReached}
-      refreshControl={<RefreshControl {...refreshControlProps} />}
-      style={READABLE_WIDTH}
-      contentContainerStyle={{
-        paddingHorizontal: SPACING.gutter,
-        paddingBottom: insets.bottom + SPACING.gutter,
-      }}
     />
   );
 }

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {PickerField} from '../../components/forms/PickerField';
 import {useServices} from '../../context/services';
 import {changeTimeZone, moveStart} from '../../domain/eventForm';
-import type {Schedule} from '../../domain/eventForm';
+import type {Schedule} from '../../types/entities';
 import {formatInZone} from '../../utils/formatTime';
 import {buildTimeZoneOption, listTimeZoneOptions} from './pickerOptions';
 import {SearchableSelectField} from './SearchableSelectField';

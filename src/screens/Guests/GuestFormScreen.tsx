@@ -1,11 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import UserX from 'lucide-react-native/icons/user-x';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
 import {EventGate} from '../../components/EventGate';
 import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {SyncBanner} from '../../components/sync/SyncBanner';
+import {UnavailableScreen} from '../../components/UnavailableScreen';
 import {hasPermission} from '../../domain/permissions';
 import type {ScreenProps} from '../../navigation/routes';
 import type {EventView} from '../../types/eventView';
@@ -31,7 +29,6 @@ export function GuestFormScreen({route}: ScreenProps<'GuestForm'>) {
 }
 
 function ExistingGuest({view, guestId}: {view: EventView; guestId: string}) {
-  const navigation = useNavigation();
   const guest = view.guests.getById(guestId);
   if (guest) {
     const canEdit =
@@ -43,21 +40,17 @@ function ExistingGuest({view, guestId}: {view: EventView; guestId: string}) {
       <GuestDetails view={view} guest={guest} />
     );
   }
-  return (
+  return view.download ? (
     <Screen title="Guest">
-      {view.download ? (
-        <>
-          <SyncBanner view={view} />
-          <Skeleton cardHeights={[96]} rowCount={3} />
-        </>
-      ) : (
-        <EmptyState
-          icon={UserX}
-          title="This guest was removed"
-          message="Someone on the team deleted them, or moved them off your lists.">
-          <Button label="Go back" onPress={navigation.goBack} />
-        </EmptyState>
-      )}
+      <SyncBanner view={view} />
+      <Skeleton cardHeights={[96]} rowCount={3} />
     </Screen>
+  ) : (
+    <UnavailableScreen
+      screenTitle="Guest"
+      icon={UserX}
+      title="This guest was removed"
+      message="Someone on the team deleted them, or moved them off your lists."
+    />
   );
 }

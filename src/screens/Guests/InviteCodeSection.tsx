@@ -5,18 +5,12 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {GuestQrCode} from '../../components/GuestQrCode';
 import {SectionHeader} from '../../components/SectionHeader';
-import {showToast} from '../../components/Toast';
-import {useServices} from '../../context/services';
+import {useCopyText} from '../../hooks/useCopyText';
 
 const QR_CODE_SIZE = 165;
 
 export function InviteCodeSection({code}: {code: string}) {
-  const {clipboard} = useServices();
-
-  function copyCode() {
-    clipboard.copyText(code);
-    showToast({tone: 'success', title: 'Invite code copied'});
-  }
+  const copyCode = useCopyText(code, 'Invite code copied');
 
   return (
     <>

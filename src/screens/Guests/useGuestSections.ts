@@ -1,7 +1,7 @@
 import {useDeferredValue, useMemo} from 'react';
 import type {GuestSection} from '../../components/GuestRowList';
 import {getHeadcount} from '../../domain/arrival';
-import {filterGuests} from '../../domain/guestFilter';
+import {filterGuests, searchGuests} from '../../domain/guestFilter';
 import type {GuestFilter} from '../../domain/guestFilter';
 import type {Guest} from '../../types/entities';
 import type {GuestIndex} from '../../types/eventView';
@@ -16,10 +16,7 @@ export function useGuestSections(
 ): GuestSection[] {
   const deferredQuery = useDeferredValue(query.trim());
   return useMemo(() => {
-    const {matches, similarMatches} =
-      deferredQuery === ''
-        ? {matches: guests.getListedGuests(), similarMatches: []}
-        : guests.searchByName(deferredQuery);
+    const {matches, similarMatches} = searchGuests(guests, deferredQuery);
     const filteredMatches = filterGuests(matches, filter);
     const isFiltered =
       deferredQuery !== '' ||

@@ -1,15 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Share from 'lucide-react-native/icons/share';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useRef} from 'react';
 import type Svg from 'react-native-svg';
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
 import {EventGate} from '../../components/EventGate';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {Screen} from '../../components/Screen';
 import {showFailureToast} from '../../components/Toast';
+import {UnavailableScreen} from '../../components/UnavailableScreen';
 import {useServices} from '../../context/services';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import type {ScreenProps} from '../../navigation/routes';
@@ -41,7 +40,12 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
       {view => {
         const guest = view.guests.getById(guestId);
         if (!guest || guest.deleted_at) {
-          return <UnavailableInvitation cause="deleted" />;
+          return (
+            <UnavailableScreen
+              screenTitle={TITLE}
+              {...UNAVAILABLE_STATES.deleted}
+            />
+          );
         }
         return guest.qr_code && guest.link_token ? (
           <Invitation
@@ -50,7 +54,10 @@ export function InvitationScreen({route}: ScreenProps<'Invitation'>) {
             code={guest.qr_code}
           />
         ) : (
-          <UnavailableInvitation cause="unsynced" />
+          <UnavailableScreen
+            screenTitle={TITLE}
+            {...UNAVAILABLE_STATES.unsynced}
+          />
         );
       }}
     </EventGate>
@@ -101,21 +108,6 @@ function Invitation(props: {
           qrCodeRef.current = svg;
         }}
       />
-    </Screen>
-  );
-}
-
-function UnavailableInvitation({
-  cause,
-}: {
-  cause: keyof typeof UNAVAILABLE_STATES;
-}) {
-  const navigation = useNavigation();
-  return (
-    <Screen title={TITLE}>
-      <EmptyState {...UNAVAILABLE_STATES[cause]}>
-        <Button label="Go back" onPress={navigation.goBack} />
-      </EmptyState>
     </Screen>
   );
 }

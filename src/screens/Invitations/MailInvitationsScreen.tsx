@@ -1,10 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
 import {useMemo} from 'react';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
 import {EventGate} from '../../components/EventGate';
 import {Column} from '../../components/Flex';
 import {MissingList} from '../../components/MissingList';
@@ -14,6 +12,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {SectionedList} from '../../components/SectionedList';
 import {Skeleton} from '../../components/Skeleton';
 import {SyncBanner} from '../../components/sync/SyncBanner';
+import {UnavailableScreen} from '../../components/UnavailableScreen';
 import {useSyncEngine} from '../../context/session';
 import {findList} from '../../domain/eventDetails';
 import {
@@ -59,7 +58,6 @@ function Mailing({
   listId: string;
 }) {
   const eventId = details.event.id;
-  const navigation = useNavigation();
   const engine = useSyncEngine();
   const list = findList(details, listId);
   const listGuests = useMemo(
@@ -84,14 +82,12 @@ function Mailing({
   }
   if (groups.no_address.length === listGuests.length) {
     return (
-      <Screen title={TITLE}>
-        <EmptyState
-          icon={Mail}
-          title="No email addresses yet"
-          message="Add an address to guests on this list, or share each invitation from the guest’s own screen.">
-          <Button label="Go back" onPress={navigation.goBack} />
-        </EmptyState>
-      </Screen>
+      <UnavailableScreen
+        screenTitle={TITLE}
+        icon={Mail}
+        title="No email addresses yet"
+        message="Add an address to guests on this list, or share each invitation from the guest’s own screen."
+      />
     );
   }
   return (

@@ -6,8 +6,7 @@ import {IconAvatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/Flex';
-import {showToast} from '../../components/Toast';
-import {useServices} from '../../context/services';
+import {useCopyText} from '../../hooks/useCopyText';
 import type {Schemas} from '../../types/entities';
 import {formatMoney} from '../../utils/formatMoney';
 import {OutcomeNotice} from './OutcomeNotice';
@@ -72,13 +71,8 @@ interface BillingContactProps {
 }
 
 function BillingContact({offer, isStoreUnavailable}: BillingContactProps) {
-  const {clipboard} = useServices();
   const fee = formatMoney(offer.fee, offer.fee_currency);
-
-  function copyContact() {
-    clipboard.copyText(offer.billing_contact);
-    showToast({tone: 'success', title: 'Copied'});
-  }
+  const copyContact = useCopyText(offer.billing_contact, 'Copied');
 
   return (
     <>

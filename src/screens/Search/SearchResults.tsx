@@ -15,6 +15,7 @@ import type {GuestSection} from '../../components/GuestRowList';
 import {ListRow} from '../../components/ListRow';
 import {SPACING} from '../../constants/layout';
 import {findInviteCode} from '../../domain/checkIn';
+import {searchGuests} from '../../domain/guestFilter';
 import type {EventView, GuestIndex} from '../../types/eventView';
 import {formatQuantity} from '../../utils/formatNumber';
 
@@ -72,10 +73,7 @@ export function SearchResults({
 }
 
 function buildSections(guests: GuestIndex, query: string): GuestSection[] {
-  const {matches, similarMatches} =
-    query === ''
-      ? {matches: guests.getListedGuests(), similarMatches: []}
-      : guests.searchByName(query);
+  const {matches, similarMatches} = searchGuests(guests, query);
   return [
     {title: formatQuantity(matches.length, 'guest'), guests: matches},
     {title: 'Similar names', guests: similarMatches},

@@ -1,4 +1,7 @@
-import {FAILURE_MESSAGES} from '../../constants/failureMessages';
+import {
+  describeFailureCode,
+  FAILURE_MESSAGES,
+} from '../../constants/failureMessages';
 import {getHeadcount} from '../../domain/arrival';
 import {getRemainingFreeHeadcount} from '../../domain/capacity';
 import {hasPermission} from '../../domain/permissions';
@@ -108,6 +111,5 @@ function describeRejection(
   if (isAccessFailure && hasLostList) {
     return `You no longer have access to ${listName}.`;
   }
-  // A newer server can send a code that this build does not know.
-  return FAILURE_MESSAGES[failureCode] ?? FAILURE_MESSAGES.internal_error;
+  return describeFailureCode(failureCode);
 }

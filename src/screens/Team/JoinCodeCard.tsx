@@ -11,6 +11,7 @@ import {showFailureToast, showToast} from '../../components/Toast';
 import {useServices} from '../../context/services';
 import {formatTypedCode} from '../../domain/typedCode';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCopyText} from '../../hooks/useCopyText';
 import {useResendJoinCode} from '../../queries/team';
 import {useCurrentTime} from '../../sync/hooks';
 import type {TeamMember} from '../../types/entities';
@@ -57,15 +58,11 @@ export function JoinCodeCard(props: JoinCodeCardProps) {
 }
 
 function ValidJoinCode({member, joinCode, eventName}: JoinCodeCardProps) {
-  const {clipboard, sharing} = useServices();
+  const {sharing} = useServices();
   const currentTime = useCurrentTime();
   const formattedCode = formatTypedCode(joinCode);
   const mailFailure = describeMailFailure(member);
-
-  function copyCode() {
-    clipboard.copyText(formattedCode);
-    showToast({tone: 'success', title: 'Code copied'});
-  }
+  const copyCode = useCopyText(formattedCode, 'Code copied');
 
   const [shareCode] = useAsyncAction(() =>
     sharing

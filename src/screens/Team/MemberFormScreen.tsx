@@ -1,7 +1,5 @@
 import UserX from 'lucide-react-native/icons/user-x';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
+import {UnavailableScreen} from '../../components/UnavailableScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {EditMemberForm} from './EditMemberForm';
 import {InviteMemberForm} from './InviteMemberForm';
@@ -27,14 +25,13 @@ export function MemberFormScreen({
         return member ? (
           <EditMemberForm details={details} member={member} />
         ) : (
-          <Screen title="Team member">
-            <EmptyState
-              icon={UserX}
-              title="No longer on the team"
-              message="They left, declined the invitation or were removed.">
-              <Button label="Back to the team" onPress={navigation.goBack} />
-            </EmptyState>
-          </Screen>
+          <UnavailableScreen
+            screenTitle="Team member"
+            icon={UserX}
+            title="No longer on the team"
+            message="They left, declined the invitation or were removed."
+            backLabel="Back to the team"
+          />
         );
       }}
     </TeamGate>
