@@ -173,8 +173,9 @@ CREATE TABLE check_ins (
 );
 CREATE INDEX ON check_ins (guest_id);
 
+-- A foreign key would lock the event's row for each operation. The purge deletes these rows itself.
 CREATE TABLE applied_operations (
-    event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+    event_id uuid NOT NULL,
     op_id    text COLLATE "C" NOT NULL,
     user_id  uuid NOT NULL,
     PRIMARY KEY (event_id, op_id, user_id)

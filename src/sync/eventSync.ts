@@ -79,7 +79,11 @@ export class EventSync {
     if (!current) {
       this.projection = null;
     } else if (this.projection?.replica === current) {
-      this.projection.updateGuests(guestIds, entries);
+      const changedIds = new Set(guestIds);
+      this.projection.updateGuests(
+        changedIds,
+        entries.filter(entry => changedIds.has(entry.guestId)),
+      );
     } else {
       this.projection = new Projection(current, this.context.userId);
       this.projection.updateGuests(

@@ -62,9 +62,9 @@ export class Outbox {
       this.context.clock.getCurrentTime(),
     );
     const entries = newEntries.map((entry, index) => ({
-      ...entry,
       sequence: firstSequence + index,
       delivery: UNSENT,
+      ...entry,
     }));
     entries.forEach(entry => this.store.putEntry(entry));
     this.entries = this.entries.concat(entries);

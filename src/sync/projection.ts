@@ -38,7 +38,7 @@ export class Projection {
     return this.names.sortBuckets();
   }
 
-  /** `entries` are all of the event's outbox entries. */
+  /** `entries` must include every outbox entry of these guests. */
   updateGuests(guestIds: Iterable<string>, entries: readonly OutboxEntry[]) {
     const entriesByGuestId = groupEntriesByGuest(entries);
     for (const guestId of guestIds) {

@@ -66,12 +66,17 @@ export class Sender {
     if (!this.canSend() || this.backoffTimers.has(ALL_GUESTS)) {
       return [];
     }
-    const dueEntries = this.callbacks
-      .getSendableEntries()
-      .filter(entry => !this.backoffTimers.has(entry.guestId));
-    return dueEntries
-      .filter(entry => entry.eventId === dueEntries[0].eventId)
-      .slice(0, MAX_BATCH_SIZE);
+    const batch: OutboxEntry[] = [];
+    for (const entry of this.callbacks.getSendableEntries()) {
+      const isSameEvent = entry.eventId === (batch[0] ?? entry).eventId;
+      if (isSameEvent && !this.backoffTimers.has(entry.guestId)) {
+        batch.push(entry);
+      }
+      if (batch.length === MAX_BATCH_SIZE) {
+        break;
+      }
+    }
+    return batch;
   }
 
   private async sendBatch(batch: OutboxEntry[]) {
@@ -93,7 +98,10 @@ export class Sender {
       return;
     }
     this.handleReply(batch, reply);
-    this.callbacks.onReply(eventId);
+    // A pull after each batch of a backlog would delay the next batch.
+    if (this.getNextBatch()[0]?.eventId !== eventId) {
+      this.callbacks.onReply(eventId);
+    }
     if (this.hasLastRequestFailed) {
       this.hasLastRequestFailed = false;
       this.resumeSending();

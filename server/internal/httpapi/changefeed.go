@@ -9,12 +9,18 @@ import (
 	"ropeline/server/internal/openapi"
 )
 
+// A smaller page, such as that of one check-in, fits one packet without compression.
+const minCompressedPageBytes = 1200
+
 type changesResponse changefeed.Page
 
 func (r changesResponse) VisitGetChangesResponse(c *fiber.Ctx) error {
 	content, err := changefeed.Page(r).EncodeJSON()
 	if err != nil {
 		return err
+	}
+	if len(content) < minCompressedPageBytes {
+		c.Request().Header.Del(fiber.HeaderAcceptEncoding)
 	}
 	return c.Type("json").Send(content)
 }
