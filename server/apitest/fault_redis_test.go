@@ -44,11 +44,14 @@ func TestJobIsEnqueuedAgainAfterAFailure(t *testing.T) {
 	t.Parallel()
 	owner := createEventWithOwnBucket(t)
 	owner.setCoverPhoto()
-	owner.failNextCommand("delete_unreferenced_covers")
+	// Without retries, the job is enqueued twice at startup and once for the removal.
+	const failureCount = 3
+	var attemptCount atomic.Int32
+	owner.interceptCommands("delete_unreferenced_covers", func() bool { return attemptCount.Add(1) <= failureCount })
 
 	owner.delete(owner.getPath("/cover")).requireStatus(http.StatusNoContent)
 
-	waitUntil(t, func() bool { return owner.countObjects() == 0 })
+	waitUntil(t, func() bool { return attemptCount.Load() > failureCount && owner.countObjects() == 0 })
 }
 
 // An undo deletes these rows under the event lock, for which every check-in waits.
