@@ -46,6 +46,28 @@ test('an edit reaches another member’s phone', async ({openPhone}) => {
   await expect(door.getText('0/150')).toBeVisible();
 });
 
+test('two people who edit different fields keep both edits', async ({
+  openPhone,
+}) => {
+  const event = await createEvent();
+  const manager = await openPhone({
+    user: await event.addMember('manager'),
+    event,
+  });
+  const owner = await openPhone({user: event.owner, event});
+  await openMenuItem(manager, 'Edit event');
+  await manager.getField('Venue').fill('Pier 9');
+  await openMenuItem(owner, 'Edit event');
+  await owner.getField('Capacity').fill('150');
+
+  await owner.tapButton('Save');
+  await expect(manager.getField('Capacity')).toHaveValue('150');
+  await manager.tapButton('Save');
+
+  await expect(owner.getText(/Pier 9$/)).toBeVisible();
+  await expect(owner.getCapacityBar()).toHaveAttribute('aria-valuemax', '150');
+});
+
 test('a save that fails offline keeps the form for a retry', async ({
   openPhone,
 }) => {

@@ -4,7 +4,7 @@ import {
   getHeadcountIncrease,
   getUpdateFields,
   isGuestLocked,
-  mergeRemoteEdit,
+  revertLockedFields,
 } from './guestEdit';
 
 const guest = buildGuest({plus_ones: 2, contact: 'sam@example.com'});
@@ -22,23 +22,6 @@ test('an address that was only lowercased by the schema is not sent', () => {
   ).toEqual({});
 });
 
-test('a field that the user has not edited follows a remote edit', () => {
-  expect(
-    mergeRemoteEdit(values, guest, {...guest, rsvp: 'yes'}, 'owner').rsvp,
-  ).toBe('yes');
-});
-
-test('a field that the user has edited survives a remote edit', () => {
-  expect(
-    mergeRemoteEdit(
-      {...values, note: 'Local'},
-      guest,
-      {...guest, note: 'Remote'},
-      'owner',
-    ).note,
-  ).toBe('Local');
-});
-
 test('a check-in reverts only a promoter’s edits to locked fields', () => {
   const editedValues = {
     ...values,
@@ -47,9 +30,10 @@ test('a check-in reverts only a promoter’s edits to locked fields', () => {
     list_id: 'other',
     plus_ones: 5,
   };
-  expect(
-    mergeRemoteEdit(editedValues, guest, checkedInGuest, 'promoter'),
-  ).toEqual({...values, note: 'Late'});
+  expect(revertLockedFields(editedValues, checkedInGuest, 'promoter')).toEqual({
+    ...values,
+    note: 'Late',
+  });
 });
 
 test('a guest is locked only for a promoter, and only once checked in', () => {

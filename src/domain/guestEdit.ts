@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type {Guest, Role} from '../types/entities';
+import {getChangedFields} from '../utils/changedFields';
 import {getHeadcount} from './arrival';
 import type {HeadcountIncrease} from './capacity';
 import {guestDetailsSchema} from './guestSchema';
@@ -13,8 +14,6 @@ export const guestFormSchema = v.object({
 
 export type GuestFormValues = v.InferOutput<typeof guestFormSchema>;
 
-const FIELD_NAMES = v.keyof(guestFormSchema).options;
-
 export function getFormValues(guest: Guest): GuestFormValues {
   const {name, contact, plus_ones, note, list_id, tier_id, rsvp} = guest;
   return {
@@ -26,18 +25,6 @@ export function getFormValues(guest: Guest): GuestFormValues {
     tier_id,
     rsvp,
   };
-}
-
-export function getChangedFields(
-  savedValues: GuestFormValues,
-  values: GuestFormValues,
-): Partial<GuestFormValues> {
-  return Object.fromEntries(
-    FIELD_NAMES.filter(name => values[name] !== savedValues[name]).map(name => [
-      name,
-      values[name],
-    ]),
-  );
 }
 
 /**
@@ -53,22 +40,16 @@ export function getUpdateFields(
   return getChangedFields(parsed.success ? parsed.output : savedValues, output);
 }
 
-/**
- * The form's values after `baseGuest` became `guest`: edited fields keep the
- * user's input unless they are now locked, and the others follow `guest`.
- */
-export function mergeRemoteEdit(
+/** `values` without the edits that `role` may no longer make to `guest`. */
+export function revertLockedFields(
   values: GuestFormValues,
-  baseGuest: Guest,
   guest: Guest,
   role: Role,
 ): GuestFormValues {
   const {list_id, tier_id, plus_ones} = guest;
-  return {
-    ...getFormValues(guest),
-    ...getChangedFields(getFormValues(baseGuest), values),
-    ...(isGuestLocked(guest, role) && {list_id, tier_id, plus_ones}),
-  };
+  return isGuestLocked(guest, role)
+    ? {...values, list_id, tier_id, plus_ones}
+    : values;
 }
 
 /** `guest` is `undefined` for a new guest. */

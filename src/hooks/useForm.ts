@@ -1,17 +1,19 @@
 import {useFormik} from 'formik';
 import type {FormikErrors, FormikValues} from 'formik';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {TextInput} from 'react-native';
 import * as v from 'valibot';
 import {ApiError, getFailureCode} from '../api/apiError';
 import type {FailureCode} from '../api/apiError';
 import {getFailureMessage} from '../constants/failureMessages';
+import {getChangedFields, hasChangedFields} from '../utils/changedFields';
 import {useAsyncAction} from './useAsyncAction';
 
 type FieldName<Values> = keyof Values & string;
 
 interface FormOptions<Values, Output> {
   schema: v.GenericSchema<Values, Output>;
+  /** When these change, as after another device's edit, unedited fields follow them. */
   initialValues: NoInfer<Values>;
   /** A rejection is shown beside its field, or else as `submitError`. */
   onSubmit(output: Output): unknown;
@@ -50,6 +52,19 @@ export function useForm<Values extends FormikValues, Output>({
       }
     },
   });
+
+  // The version of `initialValues` that the form's values were last merged with.
+  const [baseValues, setBaseValues] = useState(initialValues);
+  const {setValues} = formik;
+  useEffect(() => {
+    if (hasChangedFields(baseValues, initialValues)) {
+      setValues(values => ({
+        ...initialValues,
+        ...getChangedFields(baseValues, values),
+      }));
+      setBaseValues(initialValues);
+    }
+  }, [baseValues, initialValues, setValues]);
 
   const [submitForm, isSubmitting] = useAsyncAction(() => {
     setSubmitError(undefined);
@@ -101,13 +116,12 @@ export function useForm<Values extends FormikValues, Output>({
 
   return {
     values: formik.values,
-    isDirty: formik.dirty,
+    isDirty: hasChangedFields(baseValues, formik.values),
     isSubmitting,
     submitError,
     submitForm,
-    resetForm: formik.resetForm,
     setValue,
-    setValues: formik.setValues,
+    setValues,
     getFieldProps,
     getTextFieldProps,
   };

@@ -1,18 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useConfirmation} from '../../components/Confirmation';
 import {useHeadcountGuard} from '../../components/headcount/useHeadcountGuard';
 import {showToast} from '../../components/Toast';
 import {useSyncEngine} from '../../context/session';
 import {deriveArrival} from '../../domain/arrival';
 import {
-  getChangedFields,
   getFormValues,
   getHeadcountIncrease,
   getUpdateFields,
   guestFormSchema,
   isGuestLocked,
-  mergeRemoteEdit,
+  revertLockedFields,
 } from '../../domain/guestEdit';
 import type {GuestFormValues} from '../../domain/guestEdit';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -35,10 +34,8 @@ export function useGuestForm({view, guest, initialListId}: GuestFormOptions) {
   const confirmIncrease = useHeadcountGuard(view);
   const {event, membership, lists, tiers} = view.details;
 
-  // The version of the guest that the form's values were last merged with.
-  const [baseGuest, setBaseGuest] = useState(guest);
-  const baseValues: GuestFormValues = baseGuest
-    ? getFormValues(baseGuest)
+  const savedValues: GuestFormValues = guest
+    ? getFormValues(guest)
     : {
         name: '',
         contact: '',
@@ -50,22 +47,18 @@ export function useGuestForm({view, guest, initialListId}: GuestFormOptions) {
       };
   const form = useForm({
     schema: guestFormSchema,
-    initialValues: baseValues,
+    initialValues: savedValues,
     onSubmit: saveGuest,
   });
-  const allowLeaving = useDiscardGuard(
-    Object.keys(getChangedFields(baseValues, form.values)).length > 0,
-  );
+  const allowLeaving = useDiscardGuard(form.isDirty);
 
+  // A check-in at a door can lock fields that a promoter has already edited.
   const {setValues} = form;
   useEffect(() => {
-    if (guest && baseGuest && guest !== baseGuest) {
-      setValues(values =>
-        mergeRemoteEdit(values, baseGuest, guest, membership.role),
-      );
-      setBaseGuest(guest);
+    if (guest) {
+      setValues(values => revertLockedFields(values, guest, membership.role));
     }
-  }, [guest, baseGuest, membership.role, setValues]);
+  }, [guest, membership.role, setValues]);
 
   // A check-in of the whole party follows the party's size.
   const arrivalDelta = guest
@@ -90,7 +83,7 @@ export function useGuestForm({view, guest, initialListId}: GuestFormOptions) {
       engine.updateGuest(
         event.id,
         guest.id,
-        getUpdateFields(baseValues, values),
+        getUpdateFields(savedValues, values),
       );
     } else {
       engine.addGuests(event.id, [values]);
