@@ -8,7 +8,6 @@ import {joinDetails} from '../utils/formatText';
 import {AppText} from './AppText';
 import {Avatar} from './Avatar';
 import {TierBadge} from './Badge';
-import {CardSegment} from './Card';
 import {describePartialArrival, formatPartyName} from './checkIn/messages';
 import {Column, Row} from './Flex';
 import {GuestName} from './GuestName';
@@ -22,8 +21,6 @@ interface GuestRowProps {
   detail: string;
   timeZone: string;
   hasAvatar: boolean;
-  isFirst: boolean;
-  isLast: boolean;
   onPress(guestId: string): void;
   /** Absent for a role that cannot check guests in. */
   onCheckIn?(guestId: string): void;
@@ -36,56 +33,45 @@ export const GuestRow = memo(function GuestRowContent({
   detail,
   timeZone,
   hasAvatar,
-  isFirst,
-  isLast,
   onPress,
   onCheckIn,
 }: GuestRowProps) {
   const tierColors = getTierColors(tier.color, useAppTheme());
   const partialArrival = describePartialArrival(guest);
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
-      <Row gap={8}>
-        <Touchable
-          aria-label={joinDetails(
-            formatPartyName(guest),
-            tier.name,
-            detail,
-            partialArrival,
+    <Row gap={8}>
+      <Touchable
+        aria-label={joinDetails(
+          formatPartyName(guest),
+          tier.name,
+          detail,
+          partialArrival,
+        )}
+        onPress={() => onPress(guest.id)}
+        style={styles.summary}>
+        {hasAvatar && <Avatar name={guest.name} colors={tierColors} />}
+        <Column flex={1} gap={2}>
+          <GuestName
+            guest={guest}
+            variant="bodyBold"
+            numberOfLines={3}
+            plusOnesColor="textSecondary"
+          />
+          <Row gap={6} style={styles.details}>
+            <TierBadge tier={tier} />
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {detail}
+            </AppText>
+          </Row>
+          {partialArrival && (
+            <AppText variant="captionBold" color="success">
+              {partialArrival}
+            </AppText>
           )}
-          onPress={() => onPress(guest.id)}
-          style={styles.summary}>
-          {hasAvatar && <Avatar name={guest.name} colors={tierColors} />}
-          <Column flex={1} gap={2}>
-            <GuestName
-              guest={guest}
-              variant="bodyBold"
-              numberOfLines={3}
-              plusOnesColor="textSecondary"
-            />
-            <Row gap={6} style={styles.details}>
-              <TierBadge tier={tier} />
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={1}>
-                {detail}
-              </AppText>
-            </Row>
-            {partialArrival && (
-              <AppText variant="captionBold" color="success">
-                {partialArrival}
-              </AppText>
-            )}
-          </Column>
-        </Touchable>
-        <GuestRowStatus
-          guest={guest}
-          timeZone={timeZone}
-          onCheckIn={onCheckIn}
-        />
-      </Row>
-    </CardSegment>
+        </Column>
+      </Touchable>
+      <GuestRowStatus guest={guest} timeZone={timeZone} onCheckIn={onCheckIn} />
+    </Row>
   );
 });
 

@@ -1,7 +1,9 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useMemo, useRef} from 'react';
 import type {ReactElement} from 'react';
 import {RefreshControl, StyleSheet, View} from 'react-native';
+import type {ViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {READABLE_WIDTH, SPACING} from '../constants/layout';
 import {useRefreshControlProps} from '../hooks/useRefreshControlProps';
@@ -11,18 +13,23 @@ import {CardSegment} from './Card';
 /** FlashList would keep a row that is added at the top out of view. */
 const SCROLL_ANCHORING = {disabled: true};
 
-export interface Section<Item> {
+interface Section<Item> {
   /** Only the first section may omit its title. */
   title?: string;
   items: readonly Item[];
 }
 
-interface SectionedListProps<Item> {
+interface SectionedListProps<Item> extends Pick<ViewProps, 'onLayout'> {
   /** Sections without items are omitted. Memoize the array. */
   sections: readonly Section<Item>[];
   renderRow(item: Item): ReactElement;
   header?: ReactElement | null;
   footer?: ReactElement | null;
+  emptyState?: ReactElement | null;
+  hasSmallTitles?: boolean;
+  bottomPadding?: number;
+  /** The list scrolls to its start when this value changes. */
+  filterKey?: string;
   onRefresh(): Promise<unknown>;
   onEndReached?(): void;
 }
@@ -33,28 +40,39 @@ export function SectionedList<Item extends {id: string}>({
   renderRow,
   header,
   footer,
+  emptyState,
+  hasSmallTitles,
+  bottomPadding = SPACING.gutter,
+  filterKey,
+  onLayout,
   onRefresh,
   onEndReached,
 }: SectionedListProps<Item>) {
   const insets = useSafeAreaInsets();
   const refreshControlProps = useRefreshControlProps(onRefresh);
-  const entries = useMemo(
-    () =>
-      sections.flatMap<Item | string>(({title, items}) =>
-        title && items.length > 0 ? [title, ...items] : items,
-      ),
-    [sections],
-  );
+  const listRef = useRef<FlashListRef<Item | string>>(null);
+  const entries = useMemo(() => flattenSections(sections), [sections]);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filterKey]);
+
   return (
-    <View style={styles.container}>
+    <View onLayout={onLayout} style={styles.container}>
       <FlashList
+        ref={listRef}
         data={entries}
         renderItem={({item, index}) =>
           typeof item === 'string' ? (
             <AppText
-              variant="heading"
+              variant={hasSmallTitles ? 'caption' : 'heading'}
+              color={hasSmallTitles ? 'textSecondary' : 'text'}
               role="heading"
-              style={[styles.title, index === 0 && !header && styles.topTitle]}>
+              style={[
+                styles.title,
+                index === 0 && !header && styles.topTitle,
+                hasSmallTitles && styles.smallTitle,
+              ]}>
               {item}
             </AppText>
           ) : (
@@ -69,20 +87,33 @@ export function SectionedList<Item extends {id: string}>({
         getItemType={entry => typeof entry}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
+        ListEmptyComponent={emptyState}
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onEndReached={onEndReached}
         refreshControl={<RefreshControl {...refreshControlProps} />}
         contentContainerStyle={{
           paddingHorizontal: SPACING.gutter,
-          paddingBottom: insets.bottom + SPACING.gutter,
+          paddingBottom: insets.bottom + bottomPadding,
         }}
       />
     </View>
   );
 }
 
+/** A string is the title of a section. */
+function flattenSections<Item>(sections: readonly Section<Item>[]) {
+  return sections
+    .filter(section => section.items.length > 0)
+    .reduce<(Item | string)[]>(
+      (entries, {title, items}) => entries.concat(title ?? [], items),
+      [],
+    );
+}
+
 const styles = StyleSheet.create({
   container: {...READABLE_WIDTH, flex: 1},
   title: {paddingTop: SPACING.gutter, paddingBottom: SPACING.gap},
   topTitle: {paddingTop: 4},
+  smallTitle: {paddingTop: SPACING.gap, paddingBottom: 10},
 });
