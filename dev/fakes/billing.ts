@@ -3,7 +3,7 @@ import type {Billing, Purchase} from '../../src/services/billing';
 
 export type BillingOutcome = 'confirm' | 'decline' | 'hang' | 'unavailable';
 
-export type FakeBilling = Billing & {setOutcome(outcome: BillingOutcome): void};
+type FakeBilling = Billing & {setOutcome(outcome: BillingOutcome): void};
 
 /** Only the development server's verifier accepts these receipts. */
 export function createFakeBilling(): FakeBilling {

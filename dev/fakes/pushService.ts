@@ -7,7 +7,7 @@ import type {
 import {createSocketPushService} from '../../src/services/socketPushService';
 import type {Alert} from '../../src/types/entities';
 
-export interface ScriptedPush {
+interface ScriptedPush {
   createPushService(socketAlerts: AlertSource): PushService;
   emitScriptedAlert(kind: Alert['kind']): void;
 }

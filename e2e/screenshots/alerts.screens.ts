@@ -1,10 +1,8 @@
 import {openAlerts} from '../support/alerts';
+import {LONGEST_NAME} from '../support/guests';
 import {createEvent, createUser} from '../support/server';
 import {expect, test} from '../support/test';
 import {captureScreen} from './captureScreen';
-
-const LONG_NAME =
-  'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Santísima Trinidad y Ruiz';
 
 function getPastTime(minuteCount: number) {
   return new Date(Date.now() - minuteCount * 60_000).toISOString();
@@ -14,7 +12,7 @@ test('alerts of every kind', async ({openPhone}) => {
   const event = await createEvent({capacity: 6});
   const list = await event.addList('Noor’s list', 3);
   const longNameGuest = await event.addGuest({
-    name: LONG_NAME,
+    name: LONGEST_NAME,
     tierName: 'Super VIP',
   });
   const artist = await event.addGuest({

@@ -6,12 +6,11 @@ import {
   UNKNOWN_CODE,
 } from '../support/door';
 import type {Phone} from '../support/phone';
+import {LONGEST_NAME} from '../support/guests';
 import {createEvent, signInSampleUser} from '../support/server';
 import {expect, test} from '../support/test';
 import {captureScreen} from './captureScreen';
 
-const LONGEST_NAME =
-  'Maria de los Ángeles Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh Smith';
 const EARLIER_CHECK_IN = {
   checked_in_at: new Date(Date.now() - 97 * 60_000).toISOString(),
 };

@@ -1,11 +1,9 @@
 import type {Guest} from '../../src/types/entities';
 import {openInvitation, openMailing, sendMailing} from '../support/invitations';
+import {LONGEST_NAME} from '../support/guests';
 import {createEvent} from '../support/server';
 import {expect, test} from '../support/test';
 import {captureScreen} from './captureScreen';
-
-const LONG_NAME =
-  'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Santísima Trinidad y Ruiz';
 
 test('a pass', async ({openPhone}) => {
   const event = await createEvent();
@@ -35,12 +33,12 @@ test('a pass with the longest content', async ({openPhone}) => {
     name: 'The Midwinter Benefit Gala for the Restoration of the Old Harbour Lighthouse',
   });
   await event.addGuest({
-    name: LONG_NAME,
+    name: LONGEST_NAME,
     plus_ones: 10,
     contact: 'maximiliana.wolfeschlegelsteinhausen@example.invalid',
   });
   const phone = await openPhone({user: event.owner, event});
-  await openInvitation(phone, LONG_NAME);
+  await openInvitation(phone, LONGEST_NAME);
   await phone.tapButton('Email');
   await phone.tapButton('Send');
   await expect(phone.getText(/^Couldn’t email/)).toBeVisible();
@@ -68,7 +66,7 @@ test('a list mailing', async ({openPhone}) => {
   });
   await event.addGuest({name: 'Kofi Mensah', contact: 'kofi@example.com'});
   await event.addGuest({
-    name: LONG_NAME,
+    name: LONGEST_NAME,
     contact: 'maximiliana.wolfeschlegelsteinhausen@example.com',
   });
   await expect(phone.getButton('Send 4 invitations')).toBeVisible();

@@ -1,12 +1,10 @@
 import {getOutboxPrefix} from '../../src/db/keys';
 import {TEST_PASSWORD} from '../../test/support/testUser';
+import {LONGEST_NAME} from '../support/guests';
 import {createEvent} from '../support/server';
 import {addAndCheckInGuest, blockServer, searchGuests} from '../support/sync';
 import {expect, test} from '../support/test';
 import {captureScreen} from './captureScreen';
-
-const LONGEST_NAME =
-  'Maria Alejandra de los Santos Fernández-Villanueva y Montenegro de la Cruz Ortiz';
 
 test('offline, with a failed save', async ({openPhone}) => {
   const event = await createEvent();

@@ -1,13 +1,9 @@
+import {LONGEST_NAME} from '../support/guests';
 import {createEvent, createUser, signInSampleUser} from '../support/server';
 import {inviteAddress, openMember} from '../support/team';
 import {expect, test} from '../support/test';
 import {captureScreen} from './captureScreen';
 
-const LONG_NAME =
-  'Maximiliana Alexandrina Featherstonehaugh-Cholmondeley von Hohenzollern the Third'.slice(
-    0,
-    80,
-  );
 const LONG_EMAIL =
   'maximiliana.featherstonehaugh@international-promotions.invalid';
 
@@ -74,12 +70,12 @@ test('team with the longest content and a rejected email', async ({
 }) => {
   const event = await createEvent();
   const lists = [
-    await event.addList(LONG_NAME),
+    await event.addList(LONGEST_NAME),
     await event.addList('Press'),
     await event.addList('Crew'),
   ];
   await event.addMember('promoter', {
-    displayName: LONG_NAME,
+    displayName: LONGEST_NAME,
     listIds: lists.map(list => list.id),
   });
   await inviteAddress(event, 'lena@example.com');

@@ -5,7 +5,7 @@ import {ApiError} from './apiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   serverUrl: string;
   getToken?(): string | null;
   /** Called when the server refuses the token that `getToken` still returns. */

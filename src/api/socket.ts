@@ -5,7 +5,7 @@ const CONNECT_TIMEOUT_MS = 10_000;
 /** The server sends a heartbeat every 20 s. */
 const HEARTBEAT_TIMEOUT_MS = 30_000;
 
-export interface ServerSocketOptions {
+interface ServerSocketOptions {
   serverUrl: string;
   createSocket: SocketFactory;
   getToken(): string | null;

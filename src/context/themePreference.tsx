@@ -8,7 +8,7 @@ import {readCachedValue, writeValue} from '../db/values';
 import {createRequiredContext} from './createRequiredContext';
 import {useServices} from './services';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 interface ThemeSelection {
   theme: AppTheme;

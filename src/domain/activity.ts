@@ -1,7 +1,7 @@
 import type {CheckIn, Guest} from '../types/entities';
 import {getHeadcount, getStandingCheckIns} from './arrival';
 
-export type ActivityFlag = 'double_entry' | 'over_capacity' | 'after_removal';
+type ActivityFlag = 'double_entry' | 'over_capacity' | 'after_removal';
 export type ActivityFilter = 'all' | ActivityFlag | 'undone';
 
 export interface ActivityEntry {

@@ -1,6 +1,6 @@
 import type {Event} from '../types/entities';
 
-export type EventPhase = 'upcoming' | 'in_progress' | 'past';
+type EventPhase = 'upcoming' | 'in_progress' | 'past';
 
 export function getEventPhase(
   event: Pick<Event, 'starts_at' | 'ends_at'>,

@@ -25,7 +25,7 @@ const EVENT_MARGIN_MS = 6 * HOUR_MS;
 
 type Arrival = Pick<ActivityEntry, 'time' | 'arrivalCount'>;
 
-export interface TimelineInterval {
+interface TimelineInterval {
   /** Epoch milliseconds. */
   startTime: number;
   arrivalCount: number;

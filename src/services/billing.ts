@@ -4,12 +4,12 @@ export interface Purchase {
   receipt: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   | {status: 'purchased'; purchase: Purchase}
   | {status: 'declined'}
   | {status: 'unavailable'};
 
-export type RestoreResult =
+type RestoreResult =
   {status: 'restored'; purchases: Purchase[]} | {status: 'unavailable'};
 
 /** Sells the flat fee through an app store. */

@@ -1,4 +1,4 @@
-export type TextChange = 'edit' | 'submit' | 'paste_lines';
+type TextChange = 'edit' | 'submit' | 'paste_lines';
 
 export function hasMultipleLines(text: string) {
   return /[\r\n]/.test(text.trim());

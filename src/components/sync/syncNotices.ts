@@ -2,7 +2,7 @@ import type {DownloadProgress} from '../../types/eventView';
 import {formatCount, formatQuantity} from '../../utils/formatNumber';
 import {joinDetails} from '../../utils/formatText';
 
-export interface SyncNotice {
+interface SyncNotice {
   kind: 'storage' | 'offline' | 'stale' | 'sending' | 'download' | 'problems';
   message: string;
   detail?: string;
@@ -10,7 +10,7 @@ export interface SyncNotice {
   shortMessage: string;
 }
 
-export interface SyncConditions {
+interface SyncConditions {
   isOnline: boolean;
   isStale: boolean;
   /** Changes have been waiting for longer than a normal send takes. */

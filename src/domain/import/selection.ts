@@ -15,7 +15,7 @@ export interface ImportChoices {
 }
 
 /** A text, such as the ticket type "Early bird", that names none of the event's options. */
-export interface UnknownValue {
+interface UnknownValue {
   answerKey: string;
   field: OptionField;
   text: string;

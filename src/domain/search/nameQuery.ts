@@ -13,7 +13,7 @@ export interface KeyMatcher {
   isMatch(searchKey: string): boolean;
 }
 
-export interface NameQuery {
+interface NameQuery {
   /** Every term starts a word of the name. */
   exact: KeyMatcher;
   /** Exactly one term has one typing error. */

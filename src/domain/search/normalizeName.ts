@@ -29,7 +29,7 @@ const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_OFFSET = 0x60;
 const PLAIN_NAME = /^[a-z]+( [a-z]+)*$/;
 
-export interface NormalizedName {
+interface NormalizedName {
   /** Punctuation separates words: "O’Brien" gives "o brien". */
   separated: string;
   /** Punctuation is removed: "O’Brien" gives "obrien". */

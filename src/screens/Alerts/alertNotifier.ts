@@ -14,7 +14,7 @@ const MAX_CATCH_UP_COUNT = 3;
 /** A door that reconnects can cause dozens of pushes at once. */
 const BURST_LIMIT = {countPerKind: 5, periodMs: 10_000};
 
-export interface AlertNotifierOptions extends Pick<
+interface AlertNotifierOptions extends Pick<
   Services,
   'storage' | 'crashReporter'
 > {

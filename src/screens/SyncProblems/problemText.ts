@@ -27,7 +27,7 @@ const FIELD_LABELS: Record<keyof GuestFields, string> = {
   rsvp: 'RSVP',
 };
 
-export interface ProblemCause {
+interface ProblemCause {
   message: string;
   tone: 'error' | 'warning' | 'success';
   /** A retry would fail until the event is upgraded. */

@@ -17,7 +17,7 @@ import {sharing} from './sharing';
 import {createStorage} from './storage';
 import {tokenStorage} from './tokenStorage';
 
-export interface NativeSettings {
+interface NativeSettings {
   /** The server's origin, without a trailing slash. */
   serverUrl: string;
   /** An empty string turns crash reports off. */
