@@ -31,7 +31,7 @@ type Config struct {
 	RateLimitTimeout time.Duration `env:"RATE_LIMIT_TIMEOUT" envDefault:"500ms"`
 	// UserRequestsPerMinute and SocketsPerUser apply on each server separately. The defaults allow
 	// for a venue whose doors all share one account.
-	UserRequestsPerMinute int `env:"USER_REQUESTS_PER_MINUTE" envDefault:"60000"`
+	UserRequestsPerMinute int `env:"USER_REQUESTS_PER_MINUTE" envDefault:"120000"`
 	SocketsPerUser        int `env:"SOCKETS_PER_USER" envDefault:"250"`
 	// NoticesPerSecond bounds the pulls that one server triggers, however many devices it serves.
 	NoticesPerSecond int `env:"NOTICES_PER_SECOND" envDefault:"1000"`
