@@ -2,9 +2,9 @@ import {buildCheckIn, buildGuest} from '../../test/support/eventView';
 import {
   getFormValues,
   getHeadcountIncrease,
+  getLockedValues,
   getUpdateFields,
   isGuestLocked,
-  revertLockedFields,
 } from './guestEdit';
 
 const guest = buildGuest({plus_ones: 2, contact: 'sam@example.com'});
@@ -22,17 +22,12 @@ test('an address that was only lowercased by the schema is not sent', () => {
   ).toEqual({});
 });
 
-test('a check-in reverts only a promoter’s edits to locked fields', () => {
-  const editedValues = {
-    ...values,
-    note: 'Late',
-    tier_id: 'vip',
-    list_id: 'other',
-    plus_ones: 5,
-  };
-  expect(revertLockedFields(editedValues, checkedInGuest, 'promoter')).toEqual({
-    ...values,
-    note: 'Late',
+test('a check-in locks the list, tier and plus-ones for a promoter', () => {
+  const {list_id, tier_id, plus_ones} = values;
+  expect(getLockedValues(checkedInGuest, 'promoter')).toEqual({
+    list_id,
+    tier_id,
+    plus_ones,
   });
 });
 

@@ -40,16 +40,13 @@ export function getUpdateFields(
   return getChangedFields(parsed.success ? parsed.output : savedValues, output);
 }
 
-/** `values` without the edits that `role` may no longer make to `guest`. */
-export function revertLockedFields(
-  values: GuestFormValues,
+/** The saved values of the fields that `role` may no longer change. */
+export function getLockedValues(
   guest: Guest,
   role: Role,
-): GuestFormValues {
+): Partial<GuestFormValues> {
   const {list_id, tier_id, plus_ones} = guest;
-  return isGuestLocked(guest, role)
-    ? {...values, list_id, tier_id, plus_ones}
-    : values;
+  return isGuestLocked(guest, role) ? {list_id, tier_id, plus_ones} : {};
 }
 
 /** `guest` is `undefined` for a new guest. */

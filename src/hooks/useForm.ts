@@ -15,6 +15,8 @@ interface FormOptions<Values, Output> {
   schema: v.GenericSchema<Values, Output>;
   /** When these change, as after another device's edit, unedited fields follow them. */
   initialValues: NoInfer<Values>;
+  /** Values that override the user's edits. */
+  lockedValues?: NoInfer<Partial<Values>>;
   /** A rejection is shown beside its field, or else as `submitError`. */
   onSubmit(output: Output): unknown;
   /** The field beside which each server error belongs. */
@@ -25,6 +27,7 @@ interface FormOptions<Values, Output> {
 export function useForm<Values extends FormikValues, Output>({
   schema,
   initialValues,
+  lockedValues,
   onSubmit,
   fieldsByFailure,
 }: FormOptions<Values, Output>) {
@@ -55,16 +58,20 @@ export function useForm<Values extends FormikValues, Output>({
 
   // The version of `initialValues` that the form's values were last merged with.
   const [baseValues, setBaseValues] = useState(initialValues);
-  const {setValues} = formik;
+  const {values: currentValues, setValues} = formik;
   useEffect(() => {
+    const mergedValues = {
+      ...initialValues,
+      ...getChangedFields(baseValues, currentValues),
+      ...lockedValues,
+    };
+    if (hasChangedFields(currentValues, mergedValues)) {
+      setValues(mergedValues);
+    }
     if (hasChangedFields(baseValues, initialValues)) {
-      setValues(values => ({
-        ...initialValues,
-        ...getChangedFields(baseValues, values),
-      }));
       setBaseValues(initialValues);
     }
-  }, [baseValues, initialValues, setValues]);
+  }, [baseValues, currentValues, initialValues, lockedValues, setValues]);
 
   const [submitForm, isSubmitting] = useAsyncAction(() => {
     setSubmitError(undefined);

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {useConfirmation} from '../../components/Confirmation';
 import {useHeadcountGuard} from '../../components/headcount/useHeadcountGuard';
 import {showToast} from '../../components/Toast';
@@ -8,10 +7,10 @@ import {deriveArrival} from '../../domain/arrival';
 import {
   getFormValues,
   getHeadcountIncrease,
+  getLockedValues,
   getUpdateFields,
   guestFormSchema,
   isGuestLocked,
-  revertLockedFields,
 } from '../../domain/guestEdit';
 import type {GuestFormValues} from '../../domain/guestEdit';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -48,17 +47,10 @@ export function useGuestForm({view, guest, initialListId}: GuestFormOptions) {
   const form = useForm({
     schema: guestFormSchema,
     initialValues: savedValues,
+    lockedValues: guest && getLockedValues(guest, membership.role),
     onSubmit: saveGuest,
   });
   const allowLeaving = useDiscardGuard(form.isDirty);
-
-  // A check-in at a door can lock fields that a promoter has already edited.
-  const {setValues} = form;
-  useEffect(() => {
-    if (guest) {
-      setValues(values => revertLockedFields(values, guest, membership.role));
-    }
-  }, [guest, membership.role, setValues]);
 
   // A check-in of the whole party follows the party's size.
   const arrivalDelta = guest
