@@ -5,12 +5,20 @@ import {
   Keyboard,
   Text,
   TextInput,
+  UIManager,
 } from 'react-native';
-import type {TextInputProps, TextProps} from 'react-native';
+import type {
+  MeasureOnSuccessCallback,
+  TextInputProps,
+  TextProps,
+} from 'react-native';
 import {previewDevice} from './device';
 
 /** Fills gaps in react-native-web, so that the app needs no code for the browser. */
 export function patchReactNativeWeb() {
+  // The original waits for a timer and then calls an onLayout handler that may be
+  // outdated. FlashList throws when that handler's index no longer exists.
+  Object.assign(UIManager, {measure: measureElement});
   patchText();
   patchTextInput();
   patchBackHandler();
@@ -76,4 +84,16 @@ function patchBackHandler() {
       [...handlers].reverse().some(callHandler => callHandler());
     }
   });
+}
+
+/** Synchronous, as on a phone. */
+function measureElement(
+  element: HTMLElement,
+  onMeasured: MeasureOnSuccessCallback,
+) {
+  if (element.isConnected) {
+    const {offsetLeft, offsetTop, offsetWidth, offsetHeight} = element;
+    const {left, top} = element.getBoundingClientRect();
+    onMeasured(offsetLeft, offsetTop, offsetWidth, offsetHeight, left, top);
+  }
 }
