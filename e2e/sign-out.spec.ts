@@ -31,9 +31,9 @@ test('sign-out erases the user’s data, token and notifications', async ({
   await requestSignOut(phone);
 
   await expect(phone.getButton('Sign in')).toBeVisible();
-  expect(await dumpStorage(phone)).not.toMatch(
-    new RegExp(`Ada Okafor|token|${event.owner.id}`),
-  );
+  await expect
+    .poll(() => dumpStorage(phone))
+    .not.toMatch(new RegExp(`Ada Okafor|token|${event.owner.id}`));
   expect((await phone.getDeviceState()).notifications).toEqual([]);
 });
 
@@ -71,7 +71,7 @@ test('sign-out with a sync problem asks first, and confirming erases it', async 
   await phone.tapButton('Sign out anyway');
 
   await expect(phone.getButton('Sign in')).toBeVisible();
-  expect(await dumpStorage(phone)).not.toContain('Sam Lee');
+  await expect.poll(() => dumpStorage(phone)).not.toContain('Sam Lee');
 });
 
 test('an account sees nothing that an expired session left on the phone', async ({
@@ -111,7 +111,7 @@ test('account deletion signs out, erases the phone and deletes owned events for 
   await submitAccountDeletion(phone, TEST_PASSWORD);
 
   await expect(phone.getField('Email')).toBeEmpty();
-  expect(await dumpStorage(phone)).not.toContain(event.owner.id);
+  await expect.poll(() => dumpStorage(phone)).not.toContain(event.owner.id);
   await expect(doorPhone.getText('You no longer have access')).toBeVisible();
 });
 
